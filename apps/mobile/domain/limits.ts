@@ -1,0 +1,24 @@
+// The server enforces the same limits and states them in its OpenAPI file.
+export const BABY_NAME_MAX_LENGTH = 40;
+export const FEEDING_MODE_PERIODS_MAX_COUNT = 100;
+export const TRIGGER_NAME_MAX_LENGTH = 30;
+export const KEYWORD_MAX_LENGTH = 60;
+export const KEYWORDS_MAX_COUNT = 100;
+export const MEAL_NAME_MAX_LENGTH = 120;
+export const FOOD_NAME_MAX_LENGTH = 120;
+export const BRAND_MAX_LENGTH = 80;
+export const FOODS_MAX_COUNT = 40;
+export const FOOD_TRIGGERS_MAX_COUNT = 100;
+export const SOLIDS_AMOUNT_MAX_LENGTH = 60;
+export const SYMPTOM_TYPE_MAX_LENGTH = 40;
+export const SYMPTOM_DURATION_MAX_MINUTES = 10_080;
+export const SYMPTOM_PHOTOS_MAX_COUNT = 4;
+export const NOTE_MAX_LENGTH = 2000;
+export const NURSING_MAX_MINUTES = 240;
+export const VOLUME_MAX_ML = 2000;
+export const PHOTO_MAX_BYTES = 5 * 1024 * 1024;
+export const EMAIL_MAX_LENGTH = 254;
+export const PASSWORD_MIN_LENGTH = 8;
+export const PASSWORD_MAX_LENGTH = 128;
+export const SUPPORT_MESSAGE_MAX_LENGTH = 5000;
+export const FUTURE_TOLERANCE_MINUTES = 5;
