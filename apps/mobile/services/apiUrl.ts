@@ -1,0 +1,10 @@
+import Constants from 'expo-constants';
+
+/** The value that `API_URL` had at build time (see app.config.ts), with no trailing slash. */
+export function getApiUrl(): string {
+  const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
+  if (typeof apiUrl !== 'string' || apiUrl === '') {
+    throw new Error('API_URL was not set when the app was built');
+  }
+  return apiUrl.replace(/\/$/, '');
+}

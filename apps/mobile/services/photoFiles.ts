@@ -1,0 +1,60 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { PhotoFiles } from './types';
+
+declare global {
+  interface FormData {
+    /** React Native streams a part that has a `uri` from that file. */
+    append(name: string, value: { uri: string; name: string; type: string }): void;
+  }
+}
+
+function getPhotoDirectory(userId: string): Directory {
+  return new Directory(Paths.document, 'photos', userId);
+}
+
+function getPhotoFile(userId: string, photoId: string): File {
+  return new File(getPhotoDirectory(userId), `${photoId}.jpg`);
+}
+
+function createPhotoDirectory(userId: string): void {
+  getPhotoDirectory(userId).create({ intermediates: true, idempotent: true });
+}
+
+export const photoFiles: PhotoFiles = {
+  async savePhoto(userId, photoId, sourceUri) {
+    createPhotoDirectory(userId);
+    await new File(sourceUri).copy(getPhotoFile(userId, photoId), { overwrite: true });
+  },
+
+  async downloadPhoto(userId, photoId, url, token) {
+    // Android streams into the destination, so an interrupted download leaves a partial file.
+    const temporaryFile = await File.downloadFileAsync(
+      url,
+      new File(Paths.cache, `${photoId}.download`),
+      { headers: { Authorization: `Bearer ${token}` }, idempotent: true },
+    );
+    createPhotoDirectory(userId);
+    await temporaryFile.move(getPhotoFile(userId, photoId), { overwrite: true });
+  },
+
+  async getPhotoUri(userId, photoId) {
+    const file = getPhotoFile(userId, photoId);
+    return file.exists ? file.uri : null;
+  },
+
+  async appendPhoto(form, fieldName, userId, photoId) {
+    const { uri, name } = getPhotoFile(userId, photoId);
+    form.append(fieldName, { uri, name, type: 'image/jpeg' });
+  },
+
+  async deletePhoto(userId, photoId) {
+    const file = getPhotoFile(userId, photoId);
+    if (file.exists) file.delete();
+  },
+
+  async deleteAllPhotos(userId) {
+    const directory = getPhotoDirectory(userId);
+    if (directory.exists) directory.delete();
+  },
+};
