@@ -7,3 +7,9 @@ export function normalizeText(text: string): string {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+/** A typed non-negative number with a decimal point or comma, or NaN. */
+export function parseDecimal(text: string): number {
+  const decimalText = normalizeText(text).replace(',', '.');
+  return /^(\d+\.?\d*|\.\d+)$/.test(decimalText) ? Number(decimalText) : NaN;
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import { MascotDisc, type MascotPose } from './Mascot';
+
+const MASCOT_SIZES = { regular: 184, small: 112 };
+
+interface EmptyStateProps {
+  pose: MascotPose;
+  title: string;
+  message?: string;
+  /** `regular` fills a page; `small` fits inside a section or a sheet. */
+  size?: keyof typeof MASCOT_SIZES;
+  /** The action's button. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  pose,
+  title,
+  message,
+  size = 'regular',
+  children,
+}: EmptyStateProps): ReactNode {
+  return (
+    <View className="grow items-center justify-center gap-4 px-4 py-3">
+      <MascotDisc pose={pose} size={MASCOT_SIZES[size]} />
+      <View className="max-w-full gap-1.5">
+        <AppText role="heading" variant="heading" className="text-center">
+          {title}
+        </AppText>
+        {message ? (
+          <AppText color="textMuted" className="text-center">
+            {message}
+          </AppText>
+        ) : null}
+      </View>
+      {children ? <View className="min-w-[230px] gap-2 pt-1">{children}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { toast, useToaster } from '@backpackapp-io/react-native-toast';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { AppText } from '@/shared/components/AppText';
+import { useTabBarLayout } from '@/shared/components/TabPage';
+import { ThemeScope } from '@/shared/theme/ThemeScope';
+
+// The library's own view wraps a toast in one button, which hides Undo from screen readers.
+export function ToastHost(): ReactNode {
+  const visibleToast = useToaster().toasts.find(({ visible }) => visible);
+  const { clearance } = useTabBarLayout();
+  if (typeof visibleToast?.message !== 'string') return null;
+
+  const handleUndo = (): void => {
+    toast.remove(visibleToast.id);
+    visibleToast.onPress?.(visibleToast);
+  };
+
+  return (
+    <Animated.View
+      key={visibleToast.id}
+      entering={FadeInDown.duration(180)}
+      style={{ position: 'absolute', left: 14, right: 14, bottom: clearance - 8 }}
+    >
+      <ThemeScope themeName="dark">
+        <View
+          role="status"
+          className="min-h-[52px] flex-row items-center rounded-field border border-border bg-muted pl-4"
+        >
+          <AppText variant="control" className="flex-1 py-2 pr-4">
+            {visibleToast.message}
+          </AppText>
+          {visibleToast.onPress && (
+            <Pressable
+              role="button"
+              onPress={handleUndo}
+              className="justify-center self-stretch px-4 active:opacity-60"
+            >
+              <AppText variant="control" weight="bold" color="primary">
+                Undo
+              </AppText>
+            </Pressable>
+          )}
+        </View>
+      </ThemeScope>
+    </Animated.View>
+  );
+}
