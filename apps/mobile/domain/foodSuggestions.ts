@@ -1,0 +1,125 @@
+import { findLowerBound, type Diary } from './diary';
+import type { FoodItem, Meal, SolidFeed } from './records';
+import { normalizeText } from './text';
+import { buildTriggerIndex } from './triggers';
+
+const DEFAULT_SUGGESTION_COUNT = 5;
+/** Bounds the scan for a diary that repeats fewer meals than were asked for. */
+const RECENT_MEALS_SCAN_MAX_COUNT = 200;
+const MONTH_PREFIX_LENGTH = 'YYYY-MM'.length;
+
+type FoodEntry = Meal | SolidFeed;
+
+/** The foods of one month's entries. A save invalidates the index of its own month only. */
+interface MonthIndex {
+  entries: readonly FoodEntry[];
+  /** The latest food of each spelling, newest first. */
+  foods: FoodItem[];
+  /** `toSearchText` of each food's name, in the same order. */
+  searchTexts: string[];
+  /** All of `searchTexts`, to rule out the month with one native search. */
+  joinedSearchText: string;
+}
+
+const monthsByEntryList = new WeakMap<readonly FoodEntry[], (readonly FoodEntry[])[]>();
+const monthIndexByFirstEntry = new WeakMap<FoodEntry, MonthIndex>();
+
+function getEntryTime(entry: FoodEntry): string {
+  return 'eatenAt' in entry ? entry.eatenAt : entry.fedAt;
+}
+
+/** Puts a space before every word, so that a search for " oat" finds word starts only. */
+function toSearchText(text: string): string {
+  return ` ${normalizeText(text).replace(/[-,./&+("]/g, ' ')}`;
+}
+
+/** Newest month first. An unchanged month keeps the array that its index was built from. */
+function splitByMonth(entries: readonly FoodEntry[]): (readonly FoodEntry[])[] {
+  const months: (readonly FoodEntry[])[] = [];
+  let endIndex = entries.length;
+  for (let lastEntry = entries[endIndex - 1]; lastEntry; lastEntry = entries[endIndex - 1]) {
+    const month = getEntryTime(lastEntry).slice(0, MONTH_PREFIX_LENGTH);
+    const startIndex = findLowerBound(entries, (entry) => getEntryTime(entry) >= month);
+    months.push(entries.slice(startIndex, endIndex));
+    endIndex = startIndex;
+  }
+  return months;
+}
+
+function buildMonthIndex(entries: readonly FoodEntry[]): MonthIndex {
+  const foodByName = new Map<string, FoodItem>();
+  for (const entry of [...entries].reverse()) {
+    for (const food of entry.foods) if (!foodByName.has(food.name)) foodByName.set(food.name, food);
+  }
+  const searchTexts = [...foodByName.keys()].map(toSearchText);
+  const foods = [...foodByName.values()];
+  return { entries, foods, searchTexts, joinedSearchText: searchTexts.join('\n') };
+}
+
+function getMonthIndex(entries: readonly FoodEntry[]): MonthIndex {
+  const [firstEntry] = entries;
+  const cachedIndex = firstEntry && monthIndexByFirstEntry.get(firstEntry);
+  if (cachedIndex?.entries === entries) return cachedIndex;
+  const isUnchanged =
+    cachedIndex?.entries.length === entries.length &&
+    cachedIndex.entries.every((entry, index) => entry === entries[index]);
+  const monthIndex = isUnchanged ? { ...cachedIndex, entries } : buildMonthIndex(entries);
+  if (firstEntry) monthIndexByFirstEntry.set(firstEntry, monthIndex);
+  return monthIndex;
+}
+
+function dropDeletedTags(foods: readonly FoodItem[], diary: Diary): FoodItem[] {
+  const triggerIndex = buildTriggerIndex(diary.triggers);
+  return foods.map((food) => ({
+    ...food,
+    triggerIds: food.triggerIds.filter((id) => triggerIndex.has(id)),
+  }));
+}
+
+/**
+ * Foods logged in `collection` that have a word starting with each word of `query`. Each name
+ * appears once, with its latest brand and tags, most recently logged first.
+ */
+export function suggestFoods(
+  diary: Diary,
+  collection: 'meals' | 'solidFeeds',
+  query: string,
+  maxCount = DEFAULT_SUGGESTION_COUNT,
+): FoodItem[] {
+  const terms = toSearchText(query).match(/ \S+/g);
+  if (terms === null) return [];
+  const hasAllTerms = (searchText: string): boolean =>
+    terms.every((term) => searchText.includes(term));
+
+  const entries = diary[collection];
+  const months = monthsByEntryList.get(entries) ?? splitByMonth(entries);
+  monthsByEntryList.set(entries, months);
+
+  const foodBySearchText = new Map<string, FoodItem>();
+  for (const monthEntries of months) {
+    if (foodBySearchText.size >= maxCount) break;
+    const { foods, searchTexts, joinedSearchText } = getMonthIndex(monthEntries);
+    if (!hasAllTerms(joinedSearchText)) continue;
+    searchTexts.forEach((searchText, index) => {
+      const food = foods[index];
+      if (food && hasAllTerms(searchText) && !foodBySearchText.has(searchText)) {
+        foodBySearchText.set(searchText, food);
+      }
+    });
+  }
+  return dropDeletedTags([...foodBySearchText.values()].slice(0, maxCount), diary);
+}
+
+/** The latest meal of each name, newest first, to log again whole. */
+export function getRecentMeals(diary: Diary, maxCount = DEFAULT_SUGGESTION_COUNT): Meal[] {
+  const mealByName = new Map<string, Meal>();
+  for (const meal of diary.meals.slice(-RECENT_MEALS_SCAN_MAX_COUNT).reverse()) {
+    if (mealByName.size >= maxCount) break;
+    const name = normalizeText(meal.name);
+    if (!mealByName.has(name)) mealByName.set(name, meal);
+  }
+  return [...mealByName.values()].map((meal) => ({
+    ...meal,
+    foods: dropDeletedTags(meal.foods, diary),
+  }));
+}

@@ -1,0 +1,57 @@
+import { ANIMAL_FREE_CLAIMS, DAIRY_EGG_FOODS, DAIRY_EGG_GLUTEN_FOODS, PLAIN_CAKES } from './dishes';
+import { combinePhrases, splitPhrases } from './phraseLists';
+import { EMPTY_VOCABULARY, type Vocabulary } from './types';
+
+export const EGG_VOCABULARY: Vocabulary = {
+  ...EMPTY_VOCABULARY,
+  names: ['egg'],
+  derivatives: splitPhrases(`albumen, albumin, ovalbumin, ovomucoid, ovomucin, ovoglobulin,
+    ovotransferrin, lysozyme, livetin, vitellin, e1105`),
+  foods: [
+    ...splitPhrases(`yolk, omelet, omelette, shakshuka, huevos, mayonnaise, mayo, aioli,
+      tartar sauce, thousand island, coleslaw, potato salad, tuna salad, meringue, pavlova, macaron,
+      macaroon, nougat, lemon curd, challah, fried rice, pad thai, meatloaf, crab cake`),
+    ...DAIRY_EGG_FOODS,
+    ...DAIRY_EGG_GLUTEN_FOODS,
+  ],
+  claims: [...ANIMAL_FREE_CLAIMS, 'eggless'],
+  exclusions: [
+    ...splitPhrases(`egg plant, egg replacer, flax egg, chia egg, chocolate egg, easter egg,
+      fish egg, milk albumin, tofu omelet, danish blue, waffle fries, pancake syrup`),
+    ...PLAIN_CAKES,
+  ],
+};
+
+export const FISH_VOCABULARY: Vocabulary = {
+  ...EMPTY_VOCABULARY,
+  names: ['fish'],
+  derivatives: splitPhrases('isinglass, surimi, garum, katsuobushi, cod liver oil'),
+  foods: splitPhrases(`anchovy, barramundi, bass, basa, bonito, branzino, bream, carp, catfish,
+    char, cod, codfish, eel, flounder, grouper, haddock, hake, halibut, herring, hoki, kipper, lox,
+    gravlax, mackerel, mahi, monkfish, perch, pilchard, plaice, pollock, pollack, rockfish, salmon,
+    sardine, seabass, skipjack, snapper, sole, sprat, swordfish, tilapia, trout, tuna, turbot,
+    albacore, walleye, whitebait, whitefish, whiting, yellowtail, caviar, roe, sushi, sashimi, poke,
+    ceviche, dashi, nam pla, worcestershire, worcester sauce, caesar, nicoise, puttanesca, kedgeree,
+    taramasalata, imitation crab, crab stick, pad thai`),
+  crossContacts: ['seafood'],
+  claims: [...ANIMAL_FREE_CLAIMS, 'vegetarian', 'veggie'],
+  exclusions: [
+    ...combinePhrases('shell, cray, cuttle, jelly, swedish', 'fish'),
+    ...combinePhrases('avocado, cucumber, vegetable', 'sushi'),
+    ...combinePhrases('sushi', 'rice, nori, ginger, vinegar'),
+    ...combinePhrases('char', 'siu, grilled, broiled'),
+  ],
+};
+
+export const SHELLFISH_VOCABULARY: Vocabulary = {
+  ...EMPTY_VOCABULARY,
+  names: ['shellfish', 'shell fish'],
+  derivatives: splitPhrases(
+    'crustacean, crustacea, mollusk, mollusc, krill, chitosan, glucosamine',
+  ),
+  foods: splitPhrases(`shrimp, prawn, scampi, crab, lobster, langoustine, crayfish, crawfish,
+    crawdad, clam, cockle, mussel, oyster, scallop, abalone, conch, whelk, snail, escargot, squid,
+    calamari, cuttlefish, octopus, seafood, paella, gumbo, cioppino, bouillabaisse, tom yum`),
+  claims: [...ANIMAL_FREE_CLAIMS, 'vegetarian', 'veggie'],
+  exclusions: splitPhrases('oyster mushroom, oyster cracker, lobster mushroom, crab apple'),
+};

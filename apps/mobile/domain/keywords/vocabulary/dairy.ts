@@ -1,0 +1,65 @@
+import {
+  ANIMAL_FREE_CLAIMS,
+  DAIRY_EGG_FOODS,
+  DAIRY_EGG_GLUTEN_FOODS,
+  DAIRY_GLUTEN_FOODS,
+  PLAIN_CAKES,
+} from './dishes';
+import { PLANT_MILK_SOURCES } from './lookalikes';
+import { combinePhrases, splitPhrases } from './phraseLists';
+import { EMPTY_VOCABULARY, type Vocabulary } from './types';
+
+const MILK_DRINKS = 'latte, cappuccino, flat white, macchiato, mocha, cortado, hot chocolate';
+// Hazelnut and pistachio are absent: before "latte" they name a syrup, not the milk.
+const COFFEE_MILK_SOURCES = 'almond, cashew, coconut, hemp, oat, oatly, rice, soy, soya';
+
+export const DAIRY_VOCABULARY: Vocabulary = {
+  ...EMPTY_VOCABULARY,
+  names: ['dairy'],
+  derivatives: splitPhrases(`whey, casein, caseinate, lactose, lactalbumin, lactoglobulin,
+    lactoferrin, lactoserum, milkfat, butterfat, butteroil, ghee, cow's milk, goat's milk,
+    sheep's milk, buffalo milk, galactooligosaccharide, recaldent`),
+  foods: [
+    ...splitPhrases(`milk, buttermilk, butter, buttered, buttercream, butterscotch, cream, creamer,
+      creamed, sour cream, whipped cream, heavy cream, creme fraiche, half and half, ice cream,
+      gelato, sundae, sherbet, kulfi, yogurt, yoghurt, yogourt, froyo, kefir, skyr, quark, labneh,
+      lassi, curd, cheese, cheesy, cream cheese, cottage cheese, fromage, queso, asiago, brie,
+      burrata, camembert, cheddar, chevre, colby, comte, cotija, edam, emmental, emmentaler, feta,
+      fontina, gorgonzola, gouda, grana padano, gruyere, halloumi, havarti, manchego, mascarpone,
+      monterey jack, mozzarella, muenster, paneer, parm, parmesan, parmigiano, pecorino,
+      pepper jack, provolone, raclette, ricotta, romano, roquefort, stilton, babybel, milkshake,
+      frappuccino, cafe au lait, milk chocolate, white chocolate, hazelnut milk chocolate,
+      peanut butter cup, nutella, fudge, toffee, dulce de leche, ganache, pudding, panna cotta,
+      parfait, alfredo, fondue, gratin, risotto, chowder, bisque, stroganoff, pesto, tzatziki,
+      raita, korma, tikka masala, nachos, enchilada, caprese, greek salad, mashed potato, ravioli,
+      infant formula, baby formula`),
+    ...splitPhrases(MILK_DRINKS),
+    ...DAIRY_GLUTEN_FOODS,
+    ...DAIRY_EGG_FOODS,
+    ...DAIRY_EGG_GLUTEN_FOODS,
+  ],
+  claims: [
+    ...ANIMAL_FREE_CLAIMS,
+    ...splitPhrases('df, milk free, dairy alternative, pareve, parve'),
+  ],
+  exclusions: [
+    ...combinePhrases(COFFEE_MILK_SOURCES, `${MILK_DRINKS}, creamer`),
+    ...combinePhrases(
+      COFFEE_MILK_SOURCES,
+      `milk latte, milk cappuccino, milk flat white, milk macchiato, milk mocha, milk cortado,
+      milk hot chocolate, milk creamer, milk yogurt, milk yoghurt, milk ice cream, milk kefir,
+      milk cheese, milk pudding, chai latte, matcha latte, milk chai latte, milk matcha latte`,
+    ),
+    ...combinePhrases(
+      'latte with, latte (, cappuccino with, cappuccino (, flat white with, mocha with',
+      'almond milk, coconut milk, oat, oat milk, soy, soy milk, soya milk',
+    ),
+    ...combinePhrases(PLANT_MILK_SOURCES, 'milk chocolate'),
+    ...combinePhrases('cashew, oat, soy, soya, tofu', 'cream cheese, ice cream, sour cream'),
+    ...combinePhrases('bean, soy, soya, soybean, lime, orange', 'curd'),
+    ...combinePhrases('creamed', 'coconut, honey, corn'),
+    ...splitPhrases(`chia pudding, black pudding, fish cake, crab cake, soy formula, nice cream,
+      romano bean, romano pepper, danish blue, waffle fries`),
+    ...PLAIN_CAKES,
+  ],
+};

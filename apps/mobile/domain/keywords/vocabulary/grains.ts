@@ -1,0 +1,61 @@
+import { DAIRY_EGG_GLUTEN_FOODS, DAIRY_GLUTEN_FOODS } from './dishes';
+import { combinePhrases, splitPhrases } from './phraseLists';
+import { EMPTY_VOCABULARY, type Vocabulary } from './types';
+
+const GLUTEN_FREE_PASTA_SOURCES = `bean, buckwheat, cassava, chickpea, corn, edamame, konjac,
+  lentil, pea, quinoa, rice, zucchini`;
+
+export const GLUTEN_VOCABULARY: Vocabulary = {
+  ...EMPTY_VOCABULARY,
+  names: ['gluten'],
+  derivatives: splitPhrases(`wheat, barley, rye, spelt, triticale, triticum, durum, semolina,
+    farina, farro, emmer, einkorn, kamut, khorasan, freekeh, bulgur, bulghur, malt, malted, seitan,
+    atta, maida, brewer's yeast`),
+  foods: [
+    ...splitPhrases(`flour, wholemeal, graham, bread, breaded, breadcrumb, breadstick, panko,
+      crouton, rusk, toast, toastie, sandwich, panini, sub, wrap, burrito, tortilla, bagel, baguette,
+      bun, dinner roll, ciabatta, focaccia, sourdough, pumpernickel, challah, flatbread, cornbread,
+      gingerbread, pita, pitta, roti, chapati, paratha, matzo, crumpet, bruschetta, cracker,
+      saltine, pretzel, wafer, biscotti, oreo, churro, pie, tart, strudel, crumble, cobbler, dough,
+      batter, battered, tempura, schnitzel, chicken nugget, fish finger, fish stick, stuffing,
+      burger, hamburger, hot dog, pasta, spaghetti, macaroni, penne, fusilli, rigatoni, rotini,
+      farfalle, fettuccine, linguine, tagliatelle, orzo, ravioli, gnocchi, couscous, tabbouleh,
+      noodle, ramen, udon, soba, lo mein, chow mein, dumpling, gyoza, wonton, egg roll, samosa,
+      empanada, phyllo, filo, soy sauce, soya sauce, shoyu, teriyaki, hoisin, beer, ale, lager,
+      stout, weetabix, bran flakes, raisin bran`),
+    ...DAIRY_GLUTEN_FOODS,
+    ...DAIRY_EGG_GLUTEN_FOODS,
+  ],
+  claims: splitPhrases('gf, flourless, grain free'),
+  exclusions: [
+    ...combinePhrases(GLUTEN_FREE_PASTA_SOURCES, 'pasta, noodle, spaghetti, penne, fusilli'),
+    ...combinePhrases('corn, maize, cassava, almond flour, cassava flour', 'tortilla, wrap'),
+    ...combinePhrases('rice, corn, oat', 'cake, cracker, wafer, malt'),
+    ...combinePhrases('almond flour, coconut flour, rice flour', 'bread, cake, cookie, pancake'),
+    ...combinePhrases('glass, kelp, shirataki, sweet potato', 'noodle'),
+    ...combinePhrases('ginger, root', 'ale, beer'),
+    ...splitPhrases(`buck wheat, wheat grass, barley grass, corn gluten, maize gluten,
+      corn semolina, maize semolina, rice semolina, tortilla chip, lettuce wrap, spaghetti squash,
+      pasta sauce, spaghetti sauce, pizza sauce, burrito bowl, shepherd's pie, cottage pie,
+      prawn cracker, tart cherry, tart apple, danish blue, waffle fries, tamari soy sauce,
+      pancake syrup, pie spice`),
+  ],
+};
+
+export const CORN_VOCABULARY: Vocabulary = {
+  ...EMPTY_VOCABULARY,
+  names: ['corn'],
+  derivatives: splitPhrases(`maize, cornstarch, cornflour, cornmeal, corn syrup, hfcs, maltodextrin,
+    dextrose, dextrin, masa, hominy, zein`),
+  foods: splitPhrases(`sweetcorn, popcorn, cornflakes, cornbread, polenta, grits, tortilla chip,
+    nachos, taco, tostada, taquito, tamale, enchilada, arepa, pupusa, pozole, elote, succotash,
+    hush puppy, doritos, fritos, cheetos`),
+  exclusions: [
+    ...combinePhrases('tapioca, potato, rice, wheat, cassava', 'maltodextrin, dextrose, dextrin'),
+    ...combinePhrases(
+      'maltodextrin (, maltodextrin (from, dextrose (',
+      'tapioca, potato, rice, wheat',
+    ),
+    ...splitPhrases('pepper corn, corn beef, barley corn, soy grits, taco seasoning, taco sauce'),
+  ],
+};
