@@ -1,0 +1,33 @@
+import { toCalendarDate } from './calendar';
+import type { Diary } from './diary';
+import type { CalendarDate, OtherFactor, Symptom } from './records';
+
+/** A factor with no end date covers every day from its start date on. */
+export function isDateCovered(factor: OtherFactor, date: CalendarDate): boolean {
+  return factor.startDate <= date && (factor.endDate === null || date <= factor.endDate);
+}
+
+export function findCoveringFactor(
+  diary: Diary,
+  babyId: string,
+  date: CalendarDate,
+): OtherFactor | undefined {
+  return diary.otherFactors.find(
+    (factor) => factor.babyId === babyId && isDateCovered(factor, date),
+  );
+}
+
+/** The factor that excludes `symptom` from the statistics as "possibly other cause". */
+export function findExcludingFactor(diary: Diary, symptom: Symptom): OtherFactor | undefined {
+  return findCoveringFactor(diary, symptom.babyId, toCalendarDate(symptom.startedAt));
+}
+
+/** The baby's factors that have no end date, oldest first. */
+export function getOngoingFactors(diary: Diary, babyId: string): OtherFactor[] {
+  return diary.otherFactors.filter((factor) => factor.babyId === babyId && factor.endDate === null);
+}
+
+/** Ends `factor` on `today`, or on its start date if a time zone change put that after `today`. */
+export function endFactor(factor: OtherFactor, today: CalendarDate): OtherFactor {
+  return { ...factor, endDate: today < factor.startDate ? factor.startDate : today };
+}
