@@ -1,0 +1,48 @@
+import type { AxiosInstance } from 'axios';
+
+import type { DeleteChange, SaveChange } from '@/domain/changes';
+import type { Collection, DiaryRecord } from '@/domain/records';
+
+import { buildSaveChange } from '../store/records';
+import type { SyncPage } from './types';
+
+const UPLOAD_TIMEOUT_MS = 120_000;
+
+export const RESOURCE_PATHS: Record<Collection, string> = {
+  babies: '/babies',
+  triggers: '/triggers',
+  favorites: '/favorites',
+  meals: '/meals',
+  milkBatches: '/milk-batches',
+  nursingFeeds: '/nursing-feeds',
+  bottleFeeds: '/bottle-feeds',
+  solidFeeds: '/solid-feeds',
+  symptoms: '/symptoms',
+  otherFactors: '/other-factors',
+  badges: '/badges',
+};
+
+export class DiaryApi {
+  constructor(private readonly client: AxiosInstance) {}
+
+  /** Resolves to the record as the server stored it, which can differ from the one sent. */
+  async saveRecord({ collection, record }: SaveChange, isNew: boolean): Promise<SaveChange> {
+    const path = RESOURCE_PATHS[collection];
+    const response = isNew
+      ? await this.client.post<DiaryRecord>(path, record)
+      : await this.client.put<DiaryRecord>(`${path}/${record.id}`, record);
+    return buildSaveChange(collection, response.data);
+  }
+
+  async deleteRecord({ collection, id, mergedIntoId }: DeleteChange): Promise<void> {
+    await this.client.delete(`${RESOURCE_PATHS[collection]}/${id}`, { params: { mergedIntoId } });
+  }
+
+  async getSyncPage(cursor: number): Promise<SyncPage> {
+    return (await this.client.get<SyncPage>('/sync', { params: { cursor } })).data;
+  }
+
+  async uploadPhoto(form: FormData): Promise<void> {
+    await this.client.postForm('/photos', form, { timeout: UPLOAD_TIMEOUT_MS });
+  }
+}
