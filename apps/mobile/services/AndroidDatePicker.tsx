@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent } from 'react';
 import type { DatePickerProps } from './types';
 
 /** Opens the dialog once: the library's component resets the selection on every render. */
-export function AndroidDatePicker(props: DatePickerProps) {
+export function AndroidDatePicker(props: DatePickerProps): null {
   const { mode, initialValue, minimumDate, maximumDate, onConfirm, onCancel } = props;
 
   const confirmValue = useEffectEvent(onConfirm);

@@ -1,12 +1,12 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button, Modal, PlatformColor, Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { DatePickerProps } from './types';
 
 /** The system wheels in a bottom sheet. System colors follow the app's `Appearance`. */
-export function IosDatePicker(props: DatePickerProps) {
+export function IosDatePicker(props: DatePickerProps): ReactNode {
   const { mode, title, initialValue, minimumDate, maximumDate, onConfirm, onCancel } = props;
   const [value, setValue] = useState(initialValue);
   const insets = useSafeAreaInsets();
