@@ -3,6 +3,7 @@ const path = require('node:path');
 process.env.TZ = 'UTC';
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
+const setupFiles = ['<rootDir>/testing/mockExpoModules.ts'];
 
 const babelTransform = [
   'babel-jest',
@@ -33,6 +34,7 @@ module.exports = {
       rootDir: __dirname,
       testMatch: ['**/*.test.ts'],
       moduleNameMapper,
+      setupFiles,
       transform: {
         '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
       },
@@ -49,6 +51,7 @@ module.exports = {
         `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
         '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
       ],
+      setupFiles,
       setupFilesAfterEnv: ['<rootDir>/testing/setupScreenTests.ts'],
       clearMocks: true,
     },

@@ -20,5 +20,8 @@ export const devServices: Services = {
     getOutcome: () => getPreviewSettings().billingOutcome ?? 'success',
     storedReceipt: getPreviewSettings().storedReceipt,
   }),
+  applyColorScheme(theme) {
+    document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+  },
   DatePicker: BrowserDatePicker,
 };

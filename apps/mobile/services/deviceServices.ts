@@ -1,4 +1,4 @@
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { documentSharing } from './documentSharing';
@@ -13,5 +13,7 @@ export const deviceServices: Omit<Services, 'apiUrl' | 'billing' | 'textRecognit
   tokenStorage,
   photoFiles,
   documentSharing,
+  applyColorScheme: (theme) =>
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
 };

@@ -65,6 +65,8 @@ export interface Services {
   documentSharing: DocumentSharing;
   textRecognition: TextRecognition;
   billing: Billing;
+  /** Themes what the system draws: pickers, the keyboard and alerts. */
+  applyColorScheme(theme: 'system' | 'light' | 'dark'): void;
   /** A modal picker that is open while it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
 }

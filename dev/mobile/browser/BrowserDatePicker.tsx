@@ -1,9 +1,10 @@
 import dayjs from 'dayjs';
-import { type CSSProperties, type FormEvent, useState } from 'react';
-import { Modal, useColorScheme } from 'react-native';
+import { type CSSProperties, type FormEvent, type ReactNode, useState } from 'react';
+import { Modal } from 'react-native';
 
 import type { DatePickerProps } from '@/services/types';
-import colorsByScheme from '@/shared/theme/colors.json';
+import { FONT_FAMILIES } from '@/shared/theme/fonts';
+import { useColors, useThemeName } from '@/shared/theme/ThemeScope';
 
 const INPUT_FORMATS = { date: 'YYYY-MM-DD', time: 'HH:mm' };
 
@@ -14,11 +15,11 @@ function mergeInputValue(initialValue: Date, mode: 'date' | 'time', inputValue: 
   return new Date(`${date}T${time}`);
 }
 
-export function BrowserDatePicker(props: DatePickerProps) {
+export function BrowserDatePicker(props: DatePickerProps): ReactNode {
   const { mode, title, initialValue, minimumDate, maximumDate, onConfirm, onCancel } = props;
   const [inputValue, setInputValue] = useState(dayjs(initialValue).format(INPUT_FORMATS[mode]));
-  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const colors = colorsByScheme[colorScheme];
+  const colorScheme = useThemeName();
+  const colors = useColors();
 
   function formatLimit(limit: Date | undefined): string | undefined {
     return mode === 'date' && limit ? dayjs(limit).format(INPUT_FORMATS.date) : undefined;
@@ -72,7 +73,7 @@ const styles = {
     gap: '20px 12px',
     padding: '28px 20px calc(20px + env(safe-area-inset-bottom))',
     borderRadius: '32px 32px 0 0',
-    fontFamily: 'PlusJakartaSans_700Bold, sans-serif',
+    fontFamily: FONT_FAMILIES.bold,
   },
   title: { gridColumn: 'span 2', fontSize: 20, textAlign: 'center' },
   input: { gridColumn: 'span 2', height: 72, padding: '0 20px', borderRadius: 16, fontSize: 24 },
