@@ -1,15 +1,19 @@
 import { VOLUME_MAX_ML } from './limits';
-import { normalizeText } from './text';
+import { normalizeText, parseDecimal } from './text';
 
-export type VolumeUnit = 'ml' | 'oz';
+export const VOLUME_UNITS = ['ml', 'oz'] as const;
+export type VolumeUnit = (typeof VOLUME_UNITS)[number];
+
 export type VolumeError = 'empty' | 'not_a_number' | 'too_small' | 'too_large';
 export type ParsedVolume =
   { isValid: true; volumeMl: number } | { isValid: false; error: VolumeError };
 
 const ML_PER_US_FLUID_OUNCE = 29.5735;
 
-// At most two decimals, so that "1,000" is refused instead of being read as 1.
-const VOLUME_PATTERN = /^(\d+[.,]?|\d*[.,]\d{1,2}) ?(ml|oz)?$/;
+const UNIT_SUFFIX_PATTERN = /(ml|oz)$/;
+
+// "1,000" is refused instead of being read as 1.
+const THOUSANDS_SEPARATOR_PATTERN = /[.,]\d{3}/;
 
 /** Rounds to whole millilitres, the unit in which volumes are stored. */
 export function convertToMl(amount: number, unit: VolumeUnit): number {
@@ -33,11 +37,13 @@ export function parseVolume(text: string, defaultUnit: VolumeUnit): ParsedVolume
   const normalizedText = normalizeText(text).replace(/ ?([.,]) ?/, '$1');
   if (normalizedText === '') return { isValid: false, error: 'empty' };
 
-  const [, amountText, typedUnit] = VOLUME_PATTERN.exec(normalizedText) ?? [];
-  if (amountText === undefined) return { isValid: false, error: 'not_a_number' };
+  const amount = parseDecimal(normalizedText.replace(UNIT_SUFFIX_PATTERN, ''));
+  if (Number.isNaN(amount) || THOUSANDS_SEPARATOR_PATTERN.test(normalizedText)) {
+    return { isValid: false, error: 'not_a_number' };
+  }
 
-  const unit = typedUnit === 'ml' || typedUnit === 'oz' ? typedUnit : defaultUnit;
-  const volumeMl = convertToMl(Number(amountText.replace(',', '.')), unit);
+  const typedUnit = VOLUME_UNITS.find((unit) => normalizedText.endsWith(unit));
+  const volumeMl = convertToMl(amount, typedUnit ?? defaultUnit);
   if (volumeMl < 1) return { isValid: false, error: 'too_small' };
   if (volumeMl > VOLUME_MAX_ML) return { isValid: false, error: 'too_large' };
   return { isValid: true, volumeMl };
