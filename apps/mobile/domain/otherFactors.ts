@@ -8,7 +8,7 @@ export function isDateCovered(factor: OtherFactor, date: CalendarDate): boolean 
 }
 
 export function findCoveringFactor(
-  diary: Diary,
+  diary: Pick<Diary, 'otherFactors'>,
   babyId: string,
   date: CalendarDate,
 ): OtherFactor | undefined {
@@ -18,7 +18,10 @@ export function findCoveringFactor(
 }
 
 /** The factor that excludes `symptom` from the statistics as "possibly other cause". */
-export function findExcludingFactor(diary: Diary, symptom: Symptom): OtherFactor | undefined {
+export function findExcludingFactor(
+  diary: Pick<Diary, 'otherFactors'>,
+  symptom: Symptom,
+): OtherFactor | undefined {
   return findCoveringFactor(diary, symptom.babyId, toCalendarDate(symptom.startedAt));
 }
 

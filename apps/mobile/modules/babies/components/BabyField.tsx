@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+
+import { useCollection } from '@/data';
+import { Chip, ChipGroup } from '@/shared/components/Chip';
+import { Section } from '@/shared/components/Section';
+
+interface BabyFieldProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** Chooses the baby of an entry. It is hidden while there is only one. */
+export function BabyField<Values extends FieldValues, Output>({
+  control,
+  name,
+}: BabyFieldProps<Values, Output>): ReactNode {
+  const babies = useCollection('babies');
+  const { field } = useController({ control, name });
+  if (babies.length < 2) return null;
+  return (
+    <Section title="Which baby?">
+      <ChipGroup>
+        {babies.map((baby) => (
+          <Chip
+            key={baby.id}
+            role="radio"
+            label={baby.name}
+            isSelected={baby.id === field.value}
+            onPress={() => field.onChange(baby.id)}
+          />
+        ))}
+      </ChipGroup>
+    </Section>
+  );
+}

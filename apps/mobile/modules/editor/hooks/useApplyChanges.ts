@@ -1,0 +1,33 @@
+import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
+import { useCallback } from 'react';
+
+import { UNDO_TIMEOUT_MS, useAppData } from '@/data';
+import type { Change } from '@/domain/changes';
+import { showToast } from '@/shared/toast/showToast';
+
+const WRITE_FAILED_MESSAGE = 'Couldn’t save on this phone. Free up some space, then try again.';
+
+type ApplyChanges = (changes: Change[], message: string) => Promise<boolean>;
+
+/**
+ * Stores changes and confirms with a haptic and a toast that offers Undo. Resolves to false, after
+ * telling the user, when the storage write fails.
+ */
+export function useApplyChanges(): ApplyChanges {
+  const { diary } = useAppData();
+  return useCallback(
+    async (changes, message) => {
+      try {
+        const { undo } = await diary.applyChanges(changes);
+        const onUndo = (): void => void undo().catch(() => showToast(WRITE_FAILED_MESSAGE));
+        showToast(message, { durationMs: UNDO_TIMEOUT_MS, onUndo });
+      } catch {
+        showToast(WRITE_FAILED_MESSAGE);
+        return false;
+      }
+      void impactAsync(ImpactFeedbackStyle.Light);
+      return true;
+    },
+    [diary],
+  );
+}

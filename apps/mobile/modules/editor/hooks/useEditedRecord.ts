@@ -1,0 +1,17 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { useRecord } from '@/data';
+import type { Collection, RecordByCollection } from '@/domain/records';
+
+/**
+ * The record that the route's `id` parameter names, as it was when the editor opened, so that a
+ * pull cannot change the form under the user. Undefined for a new record.
+ */
+export function useEditedRecord<C extends Collection>(
+  collection: C,
+): RecordByCollection[C] | undefined {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const [record] = useState(useRecord(collection, id));
+  return record;
+}

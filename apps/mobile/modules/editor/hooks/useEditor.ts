@@ -1,0 +1,82 @@
+import { useRef, useState } from 'react';
+import type { FieldErrors, FieldValues, UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+
+import { createId } from '@/data';
+import type { Change } from '@/domain/changes';
+import type { Collection } from '@/domain/records';
+import { closeScreen } from '@/shared/navigation';
+
+import { useApplyChanges } from './useApplyChanges';
+import { useDiscardGuard, type DiscardGuard } from './useDiscardGuard';
+
+interface EditorOptions<Values extends FieldValues, Output> {
+  form: UseFormReturn<Values, unknown, Output>;
+  collection: Collection;
+  /** From `useEditedRecord`. */
+  record: { id: string } | undefined;
+  /** Names the record in toasts: "Meal" gives "Meal saved". */
+  noun: string;
+  buildChanges: (values: Output, id: string) => Change[];
+  /** Leaves the editor after the write. The default returns to the previous screen. */
+  onSaved?: (values: Output, id: string) => void;
+}
+
+export interface Editor {
+  collection: Collection;
+  id: string;
+  noun: string;
+  isNew: boolean;
+  errors: FieldErrors;
+  discardGuard: DiscardGuard;
+  save: () => void;
+  /** Deletes the record, or applies `changes` when deleting it involves other records. */
+  remove: (changes?: Change[]) => void;
+}
+
+/** The save, delete, Undo and discard behavior that every editor shares. */
+export function useEditor<Values extends FieldValues, Output>({
+  form,
+  collection,
+  record,
+  noun,
+  buildChanges,
+  onSaved = closeScreen,
+}: EditorOptions<Values, Output>): Editor {
+  const [id] = useState(() => record?.id ?? createId());
+  const applyChanges = useApplyChanges();
+  const discardGuard = useDiscardGuard(form.formState.isDirty);
+  // Stays true after a successful write, so that a double tap cannot write or navigate twice.
+  const isWritingRef = useRef(false);
+
+  const writeAndLeave = async (
+    changes: Change[],
+    message: string,
+    leave: () => void,
+  ): Promise<void> => {
+    if (isWritingRef.current) return;
+    isWritingRef.current = true;
+    Keyboard.dismiss();
+    if (await applyChanges(changes, message)) {
+      discardGuard.disable();
+      leave();
+    } else {
+      isWritingRef.current = false;
+    }
+  };
+
+  const saveValues = (values: Output): Promise<void> =>
+    writeAndLeave(buildChanges(values, id), `${noun} saved`, () => onSaved(values, id));
+
+  return {
+    collection,
+    id,
+    noun,
+    isNew: record === undefined,
+    errors: form.formState.errors,
+    discardGuard,
+    save: () => void form.handleSubmit(saveValues)(),
+    remove: (changes = [{ type: 'delete', collection, id }]) =>
+      void writeAndLeave(changes, `${noun} deleted`, closeScreen),
+  };
+}
