@@ -1,0 +1,3 @@
+export { EmergencySignsScreen } from './components/EmergencySignsScreen';
+export { SymptomAdviceScreen } from './components/SymptomAdviceScreen';
+export { SymptomEditorScreen } from './components/SymptomEditorScreen';
