@@ -1,0 +1,1 @@
+export { EmergencySignsScreen as default } from '@/modules/symptoms';

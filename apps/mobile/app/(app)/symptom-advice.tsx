@@ -1,0 +1,1 @@
+export { SymptomAdviceScreen as default } from '@/modules/symptoms';

@@ -1,0 +1,1 @@
+export { SymptomEditorScreen as default } from '@/modules/symptoms';

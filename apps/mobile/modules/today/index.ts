@@ -1,0 +1,2 @@
+export { QuickAddSheet } from './components/QuickAddSheet';
+export { TodayScreen } from './components/TodayScreen';
