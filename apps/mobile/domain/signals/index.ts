@@ -1,4 +1,10 @@
-export { MIN_EXPOSURE_COUNT } from './classification';
+export {
+  classifySignal,
+  isSignalElevated,
+  MIN_BASELINE_DAY_COUNT,
+  MIN_EXPOSURE_COUNT,
+} from './classification';
+export { REACTION_WINDOW_BY_SOURCE } from './lagIntervals';
 export { summarizeEpisodes } from './episodeSummary';
 export { computeInsights } from './insights';
 export { ANALYSIS_PERIOD_DAYS } from './period';
