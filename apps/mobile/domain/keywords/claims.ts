@@ -1,5 +1,5 @@
 import type { LexiconHit } from './lexicon';
-import { isListSeparator, isNegated } from './negations';
+import { ALLERGEN_STEMS, isListSeparator, isNegated } from './negations';
 import { getStem } from './stems';
 import { isPunctuation, type Token } from './tokens';
 import { CLAIM_CANCELING_WORDS, FOOD_SEPARATOR_WORDS } from './vocabulary/grammar';
@@ -17,6 +17,16 @@ interface ClaimRun {
 
 function isFoodWord(token: Token | undefined): boolean {
   return token !== undefined && !isPunctuation(token.stem) && !FOOD_SEPARATOR_STEMS.has(token.stem);
+}
+
+function isClaim(tokens: readonly Token[], hit: LexiconHit, negatedIndexes: ReadonlySet<number>): boolean {
+  const { kind } = hit.value;
+  if (kind === 'claims') return !CLAIM_CANCELING_STEMS.has(tokens[hit.startIndex - 1]?.stem ?? '');
+  if (!isNegated(hit, negatedIndexes)) return false;
+  // "Milk-free" describes the whole food, but "cheese omelet, no milk" leaves out only the milk.
+  const isAllergenFree =
+    ALLERGEN_STEMS.has(tokens[hit.startIndex]?.stem ?? '') && tokens[hit.startIndex + 1]?.stem === 'free';
+  return kind === 'names' || (kind === 'foods' && isAllergenFree);
 }
 
 function findClaimRuns(
@@ -69,11 +79,7 @@ export function findDisclaimedHits(
   hits: readonly LexiconHit[],
   negatedIndexes: ReadonlySet<number>,
 ): Set<LexiconHit> {
-  const claims = hits.filter((hit) =>
-    hit.value.kind === 'claims'
-      ? !CLAIM_CANCELING_STEMS.has(tokens[hit.startIndex - 1]?.stem ?? '')
-      : hit.value.kind === 'names' && isNegated(hit, negatedIndexes),
-  );
+  const claims = hits.filter((hit) => isClaim(tokens, hit, negatedIndexes));
   const scopeKeys = new Set<string>();
   for (const run of findClaimRuns(tokens, claims, negatedIndexes)) {
     for (const index of findScopeIndexes(tokens, run)) {

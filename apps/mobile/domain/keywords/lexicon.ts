@@ -23,15 +23,15 @@ export interface Lexicon {
 const ENTRY_KINDS = [
   'names',
   'derivatives',
-  'foods',
+  'foods', 'dishes',
   'crossContacts',
   'claims',
   'exclusions',
 ] as const;
 
 /** A lookalike that contains a second keyword still matches: "coconut cream" for Coconut. */
-function collectLookalikes({ names, derivatives, foods }: Vocabulary): string[] {
-  const keys = new Set([...names, ...derivatives, ...foods].map(getKeywordKey));
+function collectLookalikes({ names, derivatives, foods, dishes }: Vocabulary): string[] {
+  const keys = new Set([...names, ...derivatives, ...foods, ...dishes].map(getKeywordKey));
   return Object.entries(LOOKALIKES_BY_KEYWORD)
     .filter(([keyword]) => keys.has(getKeywordKey(keyword)))
     .flatMap(([, phrases]) => phrases)

@@ -5,6 +5,7 @@ import { findCues } from './cues';
 import { buildLexicon, type Lexicon, type LexiconHit } from './lexicon';
 import { findNegatedIndexes, isNegated } from './negations';
 import { findPhrases } from './phraseTrie';
+import { hasStatedRecipe } from './recipes';
 import { getKeywordKey, tokenizeText, type Token } from './tokens';
 import { BUILT_IN_VOCABULARIES } from './vocabulary/builtIn';
 import { EMPTY_VOCABULARY } from './vocabulary/types';
@@ -51,12 +52,14 @@ function getCustomLexicon(trigger: KeywordSource): Lexicon {
 }
 
 function buildMatch(tokens: readonly Token[], hit: LexiconHit, isWarning: boolean): KeywordMatch {
+  const { kind } = hit.value;
+  const isUncertain = kind === 'crossContacts' || (kind === 'dishes' && hasStatedRecipe(tokens, hit.endIndex));
   return {
     triggerId: hit.value.group,
     keyword: hit.value.phrase,
     start: tokens[hit.startIndex]?.start ?? 0,
     end: tokens[hit.endIndex - 1]?.end ?? 0,
-    presence: isWarning || hit.value.kind === 'crossContacts' ? 'mayContain' : 'contains',
+    presence: isWarning || isUncertain ? 'mayContain' : 'contains',
   };
 }
 

@@ -4,7 +4,7 @@ import { getStem } from './stems';
 import { isPunctuation, type Token } from './tokens';
 import { ALLERGEN_WORDS, CATEGORY_WORDS } from './vocabulary/grammar';
 
-const ALLERGEN_STEMS = new Set(ALLERGEN_WORDS.map(getStem));
+export const ALLERGEN_STEMS = new Set(ALLERGEN_WORDS.map(getStem));
 const CATEGORY_STEMS = new Set(CATEGORY_WORDS.map(getStem));
 const CONJUNCTION_STEMS = new Set(['and', 'or', 'nor', '/']);
 const ALTERNATIVE_STEMS = new Set(['or', 'nor', '/']);

@@ -1,4 +1,4 @@
-import { ANIMAL_FREE_CLAIMS, DAIRY_EGG_FOODS, DAIRY_EGG_GLUTEN_FOODS, PLAIN_CAKES } from './dishes';
+import { ANIMAL_FREE_CLAIMS, DAIRY_EGG_DISHES, DAIRY_EGG_GLUTEN_DISHES, PLAIN_CAKES } from './dishes';
 import { combinePhrases, splitPhrases } from './phraseLists';
 import { EMPTY_VOCABULARY, type Vocabulary } from './types';
 
@@ -7,12 +7,13 @@ export const EGG_VOCABULARY: Vocabulary = {
   names: ['egg'],
   derivatives: splitPhrases(`albumen, albumin, ovalbumin, ovomucoid, ovomucin, ovoglobulin,
     ovotransferrin, lysozyme, livetin, vitellin, e1105`),
-  foods: [
-    ...splitPhrases(`yolk, omelet, omelette, shakshuka, huevos, mayonnaise, mayo, aioli,
-      tartar sauce, thousand island, coleslaw, potato salad, tuna salad, meringue, pavlova, macaron,
-      macaroon, nougat, lemon curd, challah, fried rice, pad thai, meatloaf, crab cake`),
-    ...DAIRY_EGG_FOODS,
-    ...DAIRY_EGG_GLUTEN_FOODS,
+  foods: splitPhrases(`yolk, omelet, omelette, huevos`),
+  dishes: [
+    ...splitPhrases(`shakshuka, mayonnaise, mayo, aioli, salad cream, tartar sauce,
+      thousand island, coleslaw, potato salad, tuna salad, meringue, pavlova, macaron, macaroon,
+      nougat, lemon curd, challah, fried rice, pad thai, meatloaf, crab cake`),
+    ...DAIRY_EGG_DISHES,
+    ...DAIRY_EGG_GLUTEN_DISHES,
   ],
   claims: [...ANIMAL_FREE_CLAIMS, 'eggless'],
   exclusions: [
@@ -27,19 +28,20 @@ export const FISH_VOCABULARY: Vocabulary = {
   names: ['fish'],
   derivatives: splitPhrases('isinglass, surimi, garum, katsuobushi, cod liver oil'),
   foods: splitPhrases(`anchovy, barramundi, bass, basa, bonito, branzino, bream, carp, catfish,
-    char, cod, codfish, eel, flounder, grouper, haddock, hake, halibut, herring, hoki, kipper, lox,
-    gravlax, mackerel, mahi, monkfish, perch, pilchard, plaice, pollock, pollack, rockfish, salmon,
-    sardine, seabass, skipjack, snapper, sole, sprat, swordfish, tilapia, trout, tuna, turbot,
-    albacore, walleye, whitebait, whitefish, whiting, yellowtail, caviar, roe, sushi, sashimi, poke,
-    ceviche, dashi, nam pla, worcestershire, worcester sauce, caesar, nicoise, puttanesca, kedgeree,
-    taramasalata, imitation crab, crab stick, pad thai`),
+    arctic char, cod, codfish, eel, flounder, grouper, haddock, hake, halibut, herring, hoki,
+    kipper, lox, gravlax, mackerel, mahi, monkfish, perch, pilchard, plaice, pollock, pollack,
+    rockfish, salmon, sardine, seabass, skipjack, snapper, sole, sprat, swordfish, tilapia,
+    trout, tuna, turbot, albacore, walleye, whitebait, whitefish, whiting, yellowtail, caviar,
+    roe`),
+  dishes: splitPhrases(`sushi, sashimi, poke, ceviche, dashi, nam pla, worcestershire,
+    worcester sauce, caesar, nicoise, puttanesca, kedgeree, taramasalata, imitation crab,
+    crab stick, pad thai`),
   crossContacts: ['seafood'],
   claims: [...ANIMAL_FREE_CLAIMS, 'vegetarian', 'veggie'],
   exclusions: [
     ...combinePhrases('shell, cray, cuttle, jelly, swedish', 'fish'),
     ...combinePhrases('avocado, cucumber, vegetable', 'sushi'),
     ...combinePhrases('sushi', 'rice, nori, ginger, vinegar'),
-    ...combinePhrases('char', 'siu, grilled, broiled'),
   ],
 };
 
@@ -50,8 +52,9 @@ export const SHELLFISH_VOCABULARY: Vocabulary = {
     'crustacean, crustacea, mollusk, mollusc, krill, chitosan, glucosamine',
   ),
   foods: splitPhrases(`shrimp, prawn, scampi, crab, lobster, langoustine, crayfish, crawfish,
-    crawdad, clam, cockle, mussel, oyster, scallop, abalone, conch, whelk, snail, escargot, squid,
-    calamari, cuttlefish, octopus, seafood, paella, gumbo, cioppino, bouillabaisse, tom yum`),
+    crawdad, clam, cockle, mussel, oyster, scallop, abalone, conch, whelk, snail, escargot,
+    squid, calamari, cuttlefish, octopus, seafood`),
+  dishes: splitPhrases(`paella, gumbo, cioppino, bouillabaisse, tom yum`),
   claims: [...ANIMAL_FREE_CLAIMS, 'vegetarian', 'veggie'],
   exclusions: splitPhrases('oyster mushroom, oyster cracker, lobster mushroom, crab apple'),
 };

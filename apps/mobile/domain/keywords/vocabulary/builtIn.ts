@@ -28,6 +28,6 @@ export function getBuiltInKeywords(code: BuiltInTriggerCode): {
   ingredients: string[];
   foods: string[];
 } {
-  const { names, derivatives, foods } = BUILT_IN_VOCABULARIES[code];
-  return { ingredients: [...names, ...derivatives].sort(), foods: [...foods].sort() };
+  const { names, derivatives, foods, dishes } = BUILT_IN_VOCABULARIES[code];
+  return { ingredients: [...names, ...derivatives].sort(), foods: [...foods, ...dishes].sort() };
 }

@@ -2,14 +2,14 @@ import { splitPhrases } from './phraseLists';
 
 // Foods whose usual recipe has several triggers. Each list is part of those triggers' vocabularies.
 
-export const DAIRY_GLUTEN_FOODS = splitPhrases(`pizza, calzone, croissant, cheeseburger,
+export const DAIRY_GLUTEN_DISHES = splitPhrases(`pizza, calzone, croissant, cheeseburger,
   grilled cheese, mac and cheese, mac n cheese, quesadilla, naan, scone, biscuit, shortbread,
   bechamel, pastry, spanakopita, baklava, pain au chocolat, pierogi`);
 
-export const DAIRY_EGG_FOODS = splitPhrases(`custard, eggnog, flan, creme brulee, frittata,
+export const DAIRY_EGG_DISHES = splitPhrases(`custard, eggnog, flan, creme brulee, frittata,
   hollandaise, bearnaise, souffle, mousse, ranch, caesar`);
 
-export const DAIRY_EGG_GLUTEN_FOODS = splitPhrases(`pancake, waffle, crepe, french toast, quiche,
+export const DAIRY_EGG_GLUTEN_DISHES = splitPhrases(`pancake, waffle, crepe, french toast, quiche,
   lasagna, lasagne, carbonara, tortellini, cake, cupcake, cheesecake, muffin, brownie, cookie,
   donut, doughnut, brioche, danish, eclair, tiramisu, cinnamon roll, bread pudding,
   yorkshire pudding`);

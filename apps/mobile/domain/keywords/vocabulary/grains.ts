@@ -1,4 +1,4 @@
-import { DAIRY_EGG_GLUTEN_FOODS, DAIRY_GLUTEN_FOODS } from './dishes';
+import { DAIRY_EGG_GLUTEN_DISHES, DAIRY_GLUTEN_DISHES } from './dishes';
 import { combinePhrases, splitPhrases } from './phraseLists';
 import { EMPTY_VOCABULARY, type Vocabulary } from './types';
 
@@ -11,22 +11,26 @@ export const GLUTEN_VOCABULARY: Vocabulary = {
   derivatives: splitPhrases(`wheat, barley, rye, spelt, triticale, triticum, durum, semolina,
     farina, farro, emmer, einkorn, kamut, khorasan, freekeh, bulgur, bulghur, malt, malted, seitan,
     atta, maida, brewer's yeast`),
-  foods: [
-    ...splitPhrases(`flour, wholemeal, graham, bread, breaded, breadcrumb, breadstick, panko,
-      crouton, rusk, toast, toastie, sandwich, panini, sub, wrap, burrito, tortilla, bagel, baguette,
-      bun, dinner roll, ciabatta, focaccia, sourdough, pumpernickel, challah, flatbread, cornbread,
-      gingerbread, pita, pitta, roti, chapati, paratha, matzo, crumpet, bruschetta, cracker,
-      saltine, pretzel, wafer, biscotti, oreo, churro, pie, tart, strudel, crumble, cobbler, dough,
+  foods: splitPhrases(`flour, wholemeal, graham, couscous`),
+  dishes: [
+    ...splitPhrases(`bread, breaded, breadcrumb, breadstick, panko, crouton, rusk, toast,
+      toastie, sandwich, panini, wrap, burrito, tortilla, bagel, baguette, bun, dinner roll,
+      ciabatta, focaccia, sourdough, pumpernickel, challah, flatbread, cornbread, gingerbread,
+      pita, pitta, roti, chapati, paratha, matzo, crumpet, bruschetta, cracker, saltine,
+      pretzel, wafer, biscotti, oreo, churro, pie, tart, strudel, apple crumble, cobbler, dough,
       batter, battered, tempura, schnitzel, chicken nugget, fish finger, fish stick, stuffing,
       burger, hamburger, hot dog, pasta, spaghetti, macaroni, penne, fusilli, rigatoni, rotini,
-      farfalle, fettuccine, linguine, tagliatelle, orzo, ravioli, gnocchi, couscous, tabbouleh,
-      noodle, ramen, udon, soba, lo mein, chow mein, dumpling, gyoza, wonton, egg roll, samosa,
+      farfalle, fettuccine, linguine, tagliatelle, orzo, ravioli, gnocchi, tabbouleh, noodle,
+      ramen, udon, soba, lo mein, chow mein, dumpling, gyoza, wonton, egg roll, samosa,
       empanada, phyllo, filo, soy sauce, soya sauce, shoyu, teriyaki, hoisin, beer, ale, lager,
       stout, weetabix, bran flakes, raisin bran`),
-    ...DAIRY_GLUTEN_FOODS,
-    ...DAIRY_EGG_GLUTEN_FOODS,
+    ...DAIRY_GLUTEN_DISHES,
+    ...DAIRY_EGG_GLUTEN_DISHES,
   ],
-  claims: splitPhrases('gf, flourless, grain free'),
+  // Oats have no gluten of their own, but are usually grown and milled beside wheat.
+  crossContacts: splitPhrases(`rolled oats, whole oats, wholegrain oats, whole grain oats,
+    oat flakes, oat flour, oat bran`),
+  claims: splitPhrases('gf, flourless, grain free, bunless, no bun'),
   exclusions: [
     ...combinePhrases(GLUTEN_FREE_PASTA_SOURCES, 'pasta, noodle, spaghetti, penne, fusilli'),
     ...combinePhrases('corn, maize, cassava, almond flour, cassava flour', 'tortilla, wrap'),
@@ -47,9 +51,9 @@ export const CORN_VOCABULARY: Vocabulary = {
   names: ['corn'],
   derivatives: splitPhrases(`maize, cornstarch, cornflour, cornmeal, corn syrup, hfcs, maltodextrin,
     dextrose, dextrin, masa, hominy, zein`),
-  foods: splitPhrases(`sweetcorn, popcorn, cornflakes, cornbread, polenta, grits, tortilla chip,
-    nachos, taco, tostada, taquito, tamale, enchilada, arepa, pupusa, pozole, elote, succotash,
-    hush puppy, doritos, fritos, cheetos`),
+  foods: splitPhrases(`sweetcorn, popcorn, cornflakes, polenta, grits`),
+  dishes: splitPhrases(`cornbread, tortilla chip, nachos, taco, tostada, taquito, tamale,
+    enchilada, arepa, pupusa, pozole, elote, succotash, hush puppy, doritos, fritos, cheetos`),
   exclusions: [
     ...combinePhrases('tapioca, potato, rice, wheat, cassava', 'maltodextrin, dextrose, dextrin'),
     ...combinePhrases(

@@ -33,7 +33,8 @@ export const CUE_DEFINITIONS: { type: CueType; phrases: string[] }[] = [
   {
     type: 'neutral',
     phrases: splitPhrases(`free range, free run, free roaming, free flow, free flowing,
-      trace mineral, trace element, that contains, which contains, also contains`),
+      trace mineral, trace element, following ingredients:,
+      that contains, which contains, also contains`),
   },
 ];
 
@@ -50,6 +51,9 @@ export const FOOD_SEPARATOR_WORDS = splitPhrases(`and, or, with, w, on, in, plus
 
 /** A claim after one of these describes no food: "not vegan", "unsuitable for vegans". */
 export const CLAIM_CANCELING_WORDS = splitPhrases('not, non, for');
+
+/** A bracketed list with one of these is a recipe; "pizza (ham, olives)" lists only toppings. */
+export const RECIPE_WORDS = splitPhrases('water, salt, sugar, oil, flour, starch');
 
 /** Words that run together with a keyword, in spelling or in text recognition. */
 export const COMPOUND_PARTS = splitPhrases(`flour, meal, starch, powder, protein, solid, oil, fat,

@@ -20,7 +20,7 @@ export const LOOKALIKES_BY_KEYWORD: Record<string, string[]> = {
   ],
   butter: [
     ...combinePhrases(
-      `almond, apple, cacao, cashew, cocoa, coconut, cookie, hazelnut, illipe, kokum, macadamia,
+      `almond, apple, cacao, cashew, cocoa, coconut, hazelnut, illipe, kokum, macadamia,
       mango, nut, peanut, pecan, pistachio, plant, pumpkin, sal, seed, sesame, shea, soy, sun,
       sunflower, walnut`,
       'butter',
@@ -40,7 +40,7 @@ export const LOOKALIKES_BY_KEYWORD: Record<string, string[]> = {
   ],
   nut: [
     ...combinePhrases(
-      'butter, coco, ground, kola, monkey, pea, shea, soy, tiger, corn, grape',
+      'butter, coco, kola, monkey, pea, shea, soy, tiger, corn, grape',
       'nut',
     ),
     'nut meg',

@@ -8,9 +8,9 @@ export const SOY_VOCABULARY: Vocabulary = {
   names: ['soy', 'soya'],
   derivatives: splitPhrases(`soybean, soyabean, soja, lecithin, lecithine, e322, tvp,
     textured vegetable protein, okara, kinako`),
-  foods: splitPhrases(`tofu, bean curd, tempeh, edamame, miso, natto, yuba, tamari, shoyu, teriyaki,
-    hoisin, ponzu, gochujang, doenjang, black bean sauce, liquid aminos, lo mein, chow mein,
-    fried rice, bulgogi, impossible burger`),
+  foods: splitPhrases(`tofu, bean curd, tempeh, edamame, miso, natto, yuba, tamari, shoyu`),
+  dishes: splitPhrases(`teriyaki, hoisin, ponzu, gochujang, doenjang, black bean sauce,
+    liquid aminos, lo mein, chow mein, fried rice, bulgogi, impossible burger`),
   crossContacts: ['hydrolyzed vegetable protein', 'hydrolysed vegetable protein'],
   exclusions: [
     ...combinePhrases(OTHER_LECITHIN_SOURCES, 'lecithin, lecithine, seed lecithin, oil lecithin'),
@@ -28,10 +28,10 @@ export const TREE_NUT_VOCABULARY: Vocabulary = {
   names: ['tree nut', 'nut'],
   derivatives: splitPhrases(`almond, brazil nut, cashew, chestnut, filbert, hazelnut, cobnut,
     hickory nut, macadamia, pecan, pine nut, pinenut, pignoli, pistachio, walnut, treenut`),
-  foods: splitPhrases(`marzipan, frangipane, praline, gianduja, nougat, nutella, amaretti, macaron,
-    baklava, pesto, romesco, dukkah, korma, waldorf, trail mix`),
+  dishes: splitPhrases(`marzipan, frangipane, praline, gianduja, nougat, nutella, amaretti,
+    macaron, baklava, pesto, romesco, dukkah, korma, waldorf, trail mix`),
   exclusions: splitPhrases(
-    `water chestnut, chestnut mushroom, coconut (tree nut, tree nut (coconut)`,
+    `ground nut oil, water chestnut, chestnut mushroom, coconut (tree nut, tree nut (coconut)`,
   ),
 };
 
@@ -39,7 +39,8 @@ export const PEANUT_VOCABULARY: Vocabulary = {
   ...EMPTY_VOCABULARY,
   names: ['peanut'],
   derivatives: splitPhrases('groundnut, ground nut oil, monkey nut, pea nut, arachis, goober'),
-  foods: splitPhrases(`pb, pbj, satay, pad thai, kung pao, gado gado, bamba, snickers, reese's,
+  foods: ['pb'],
+  dishes: splitPhrases(`pbj, satay, pad thai, kung pao, gado gado, bamba, snickers, reese's,
     trail mix`),
   claims: ['nut free'],
   crossContacts: ['mixed nuts'],
@@ -49,6 +50,6 @@ export const SESAME_VOCABULARY: Vocabulary = {
   ...EMPTY_VOCABULARY,
   names: ['sesame'],
   derivatives: splitPhrases('tahini, tahina, tehina, benne, gingelly, sesamol, sesamum, gomasio'),
-  foods: splitPhrases(`hummus, houmous, hommus, halva, halvah, baba ganoush, baba ghanoush, za'atar,
-    zaatar, dukkah, furikake, everything bagel, simit`),
+  dishes: splitPhrases(`hummus, houmous, hommus, halva, halvah, baba ganoush, baba ghanoush,
+    za'atar, zaatar, dukkah, furikake, everything bagel, simit`),
 };

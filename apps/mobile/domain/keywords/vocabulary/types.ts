@@ -4,8 +4,10 @@ export interface Vocabulary {
   names: readonly string[];
   /** Ingredients made from the trigger. They match in spite of a claim. */
   derivatives: readonly string[];
-  /** Foods whose usual recipe has the trigger. */
+  /** Foods that are the trigger, unless a claim says that they imitate it: "vegan cheese". */
   foods: readonly string[];
+  /** Foods whose usual recipe has the trigger. A claim or a stated recipe overrides that. */
+  dishes: readonly string[];
   /** Foods that often, but not always, carry the trigger. They match as "may contain". */
   crossContacts: readonly string[];
   /** Phrases which say that the food beside them lacks the trigger, such as "vegan". */
@@ -18,6 +20,7 @@ export const EMPTY_VOCABULARY: Vocabulary = {
   names: [],
   derivatives: [],
   foods: [],
+  dishes: [],
   crossContacts: [],
   claims: [],
   exclusions: [],
