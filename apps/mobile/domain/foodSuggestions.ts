@@ -8,6 +8,7 @@ const DEFAULT_SUGGESTION_COUNT = 5;
 const RECENT_MEALS_SCAN_MAX_COUNT = 200;
 const MONTH_PREFIX_LENGTH = 'YYYY-MM'.length;
 
+export type FoodCollection = 'meals' | 'solidFeeds';
 type FoodEntry = Meal | SolidFeed;
 
 /** The foods of one month's entries. A save invalidates the index of its own month only. */
@@ -30,11 +31,15 @@ function getEntryTime(entry: FoodEntry): string {
 
 /** Puts a space before every word, so that a search for " oat" finds word starts only. */
 function toSearchText(text: string): string {
-  return ` ${normalizeText(text).replace(/[-,./&+("]/g, ' ')}`;
+  return ` ${normalizeText(text)
+    .replace(/[-,./&+()"“”]/g, ' ')
+    .replace(/['’]/g, '')}`;
 }
 
-/** Newest month first. An unchanged month keeps the array that its index was built from. */
+/** Newest month first, and cached by the identity of `entries`. */
 function splitByMonth(entries: readonly FoodEntry[]): (readonly FoodEntry[])[] {
+  const cachedMonths = monthsByEntryList.get(entries);
+  if (cachedMonths !== undefined) return cachedMonths;
   const months: (readonly FoodEntry[])[] = [];
   let endIndex = entries.length;
   for (let lastEntry = entries[endIndex - 1]; lastEntry; lastEntry = entries[endIndex - 1]) {
@@ -43,6 +48,7 @@ function splitByMonth(entries: readonly FoodEntry[]): (readonly FoodEntry[])[] {
     months.push(entries.slice(startIndex, endIndex));
     endIndex = startIndex;
   }
+  monthsByEntryList.set(entries, months);
   return months;
 }
 
@@ -76,13 +82,18 @@ function dropDeletedTags(foods: readonly FoodItem[], diary: Diary): FoodItem[] {
   }));
 }
 
+/** Indexes every month now, so that no later keystroke has to. Call it when an editor opens. */
+export function prepareFoodSuggestions(diary: Diary, collection: FoodCollection): void {
+  for (const monthEntries of splitByMonth(diary[collection])) getMonthIndex(monthEntries);
+}
+
 /**
  * Foods logged in `collection` that have a word starting with each word of `query`. Each name
  * appears once, with its latest brand and tags, most recently logged first.
  */
 export function suggestFoods(
   diary: Diary,
-  collection: 'meals' | 'solidFeeds',
+  collection: FoodCollection,
   query: string,
   maxCount = DEFAULT_SUGGESTION_COUNT,
 ): FoodItem[] {
@@ -91,12 +102,8 @@ export function suggestFoods(
   const hasAllTerms = (searchText: string): boolean =>
     terms.every((term) => searchText.includes(term));
 
-  const entries = diary[collection];
-  const months = monthsByEntryList.get(entries) ?? splitByMonth(entries);
-  monthsByEntryList.set(entries, months);
-
   const foodBySearchText = new Map<string, FoodItem>();
-  for (const monthEntries of months) {
+  for (const monthEntries of splitByMonth(diary[collection])) {
     if (foodBySearchText.size >= maxCount) break;
     const { foods, searchTexts, joinedSearchText } = getMonthIndex(monthEntries);
     if (!hasAllTerms(joinedSearchText)) continue;

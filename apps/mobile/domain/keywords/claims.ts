@@ -19,13 +19,18 @@ function isFoodWord(token: Token | undefined): boolean {
   return token !== undefined && !isPunctuation(token.stem) && !FOOD_SEPARATOR_STEMS.has(token.stem);
 }
 
-function isClaim(tokens: readonly Token[], hit: LexiconHit, negatedIndexes: ReadonlySet<number>): boolean {
+function isClaim(
+  tokens: readonly Token[],
+  hit: LexiconHit,
+  negatedIndexes: ReadonlySet<number>,
+): boolean {
   const { kind } = hit.value;
   if (kind === 'claims') return !CLAIM_CANCELING_STEMS.has(tokens[hit.startIndex - 1]?.stem ?? '');
   if (!isNegated(hit, negatedIndexes)) return false;
   // "Milk-free" describes the whole food, but "cheese omelet, no milk" leaves out only the milk.
   const isAllergenFree =
-    ALLERGEN_STEMS.has(tokens[hit.startIndex]?.stem ?? '') && tokens[hit.startIndex + 1]?.stem === 'free';
+    ALLERGEN_STEMS.has(tokens[hit.startIndex]?.stem ?? '') &&
+    tokens[hit.startIndex + 1]?.stem === 'free';
   return kind === 'names' || (kind === 'foods' && isAllergenFree);
 }
 

@@ -23,15 +23,19 @@ export interface Lexicon {
 const ENTRY_KINDS = [
   'names',
   'derivatives',
-  'foods', 'dishes',
+  'foods',
+  'dishes',
   'crossContacts',
   'claims',
   'exclusions',
 ] as const;
 
-/** A lookalike that contains a second keyword still matches: "coconut cream" for Coconut. */
-function collectLookalikes({ names, derivatives, foods, dishes }: Vocabulary): string[] {
-  const keys = new Set([...names, ...derivatives, ...foods, ...dishes].map(getKeywordKey));
+/**
+ * A lookalike that contains a second keyword still matches: "coconut cream" for Coconut. Dishes have
+ * no lookalikes, since a veggie burger lacks the beef but keeps the bun.
+ */
+function collectLookalikes({ names, derivatives, foods }: Vocabulary): string[] {
+  const keys = new Set([...names, ...derivatives, ...foods].map(getKeywordKey));
   return Object.entries(LOOKALIKES_BY_KEYWORD)
     .filter(([keyword]) => keys.has(getKeywordKey(keyword)))
     .flatMap(([, phrases]) => phrases)

@@ -53,7 +53,8 @@ function getCustomLexicon(trigger: KeywordSource): Lexicon {
 
 function buildMatch(tokens: readonly Token[], hit: LexiconHit, isWarning: boolean): KeywordMatch {
   const { kind } = hit.value;
-  const isUncertain = kind === 'crossContacts' || (kind === 'dishes' && hasStatedRecipe(tokens, hit.endIndex));
+  const isUncertain =
+    kind === 'crossContacts' || (kind === 'dishes' && hasStatedRecipe(tokens, hit.endIndex));
   return {
     triggerId: hit.value.group,
     keyword: hit.value.phrase,
@@ -73,7 +74,7 @@ function matchLexicon(text: string, rawTokens: readonly Token[], lexicon: Lexico
   if (hits.length === 0) return [];
 
   const cues = findCues(tokens);
-  // Most food names have no cue and no claim, and skipping those passes halves their cost.
+  // Back-tagging matches thousands of names, and most of them have no cue and no claim.
   if (cues.length === 0 && hits.every(isKeywordHit)) {
     return hits.map((hit) => buildMatch(tokens, hit, false));
   }

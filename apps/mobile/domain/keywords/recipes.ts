@@ -10,7 +10,12 @@ const RECIPE_MIN_COMMA_COUNT = 2;
 /** Skips the rest of a dish's name and its share of the product: "pieces (10%)". */
 function findListStart(tokens: readonly Token[], nameEndIndex: number): number {
   const nameTail = tokens.slice(nameEndIndex, nameEndIndex + NAME_TAIL_MAX_TOKEN_COUNT + 1);
-  const index = nameEndIndex + Math.max(0, nameTail.findIndex(({ stem }) => isPunctuation(stem)));
+  const index =
+    nameEndIndex +
+    Math.max(
+      0,
+      nameTail.findIndex(({ stem }) => isPunctuation(stem)),
+    );
   const isShare = /^\d/.test(tokens[index + 1]?.stem ?? '') && tokens[index + 2]?.stem === ')';
   return isShare ? index + 3 : index;
 }

@@ -1,4 +1,9 @@
-import { ANIMAL_FREE_CLAIMS, DAIRY_EGG_DISHES, DAIRY_EGG_GLUTEN_DISHES, PLAIN_CAKES } from './dishes';
+import {
+  ANIMAL_FREE_CLAIMS,
+  DAIRY_EGG_DISHES,
+  DAIRY_EGG_GLUTEN_DISHES,
+  PLAIN_CAKES,
+} from './dishes';
 import { combinePhrases, splitPhrases } from './phraseLists';
 import { EMPTY_VOCABULARY, type Vocabulary } from './types';
 
@@ -37,7 +42,7 @@ export const FISH_VOCABULARY: Vocabulary = {
     worcester sauce, caesar, nicoise, puttanesca, kedgeree, taramasalata, imitation crab,
     crab stick, pad thai`),
   crossContacts: ['seafood'],
-  claims: [...ANIMAL_FREE_CLAIMS, 'vegetarian', 'veggie'],
+  claims: [...ANIMAL_FREE_CLAIMS, 'vegetarian'],
   exclusions: [
     ...combinePhrases('shell, cray, cuttle, jelly, swedish', 'fish'),
     ...combinePhrases('avocado, cucumber, vegetable', 'sushi'),
@@ -55,6 +60,6 @@ export const SHELLFISH_VOCABULARY: Vocabulary = {
     crawdad, clam, cockle, mussel, oyster, scallop, abalone, conch, whelk, snail, escargot,
     squid, calamari, cuttlefish, octopus, seafood`),
   dishes: splitPhrases(`paella, gumbo, cioppino, bouillabaisse, tom yum`),
-  claims: [...ANIMAL_FREE_CLAIMS, 'vegetarian', 'veggie'],
+  claims: [...ANIMAL_FREE_CLAIMS, 'vegetarian'],
   exclusions: splitPhrases('oyster mushroom, oyster cracker, lobster mushroom, crab apple'),
 };

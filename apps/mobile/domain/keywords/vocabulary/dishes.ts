@@ -4,7 +4,8 @@ import { splitPhrases } from './phraseLists';
 
 export const DAIRY_GLUTEN_DISHES = splitPhrases(`pizza, calzone, croissant, cheeseburger,
   grilled cheese, mac and cheese, mac n cheese, quesadilla, naan, scone, biscuit, shortbread,
-  bechamel, pastry, spanakopita, baklava, pain au chocolat, pierogi`);
+  bechamel, pastry, spanakopita, baklava, pain au chocolat, pierogi,
+  tuna melt, patty melt`);
 
 export const DAIRY_EGG_DISHES = splitPhrases(`custard, eggnog, flan, creme brulee, frittata,
   hollandaise, bearnaise, souffle, mousse, ranch, caesar`);

@@ -23,7 +23,7 @@ export const GLUTEN_VOCABULARY: Vocabulary = {
       farfalle, fettuccine, linguine, tagliatelle, orzo, ravioli, gnocchi, tabbouleh, noodle,
       ramen, udon, soba, lo mein, chow mein, dumpling, gyoza, wonton, egg roll, samosa,
       empanada, phyllo, filo, soy sauce, soya sauce, shoyu, teriyaki, hoisin, beer, ale, lager,
-      stout, weetabix, bran flakes, raisin bran`),
+      stout, weetabix, bran flakes, raisin bran, blt`),
     ...DAIRY_GLUTEN_DISHES,
     ...DAIRY_EGG_GLUTEN_DISHES,
   ],

@@ -39,10 +39,7 @@ export const LOOKALIKES_BY_KEYWORD: Record<string, string[]> = {
     ...combinePhrases('flour (', 'rice, corn, maize, potato, tapioca, chickpea'),
   ],
   nut: [
-    ...combinePhrases(
-      'butter, coco, kola, monkey, pea, shea, soy, tiger, corn, grape',
-      'nut',
-    ),
+    ...combinePhrases('butter, coco, kola, monkey, pea, shea, soy, tiger, corn, grape', 'nut'),
     'nut meg',
   ],
   bean: combinePhrases(

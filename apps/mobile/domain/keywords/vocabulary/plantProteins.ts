@@ -7,7 +7,7 @@ export const SOY_VOCABULARY: Vocabulary = {
   ...EMPTY_VOCABULARY,
   names: ['soy', 'soya'],
   derivatives: splitPhrases(`soybean, soyabean, soja, lecithin, lecithine, e322, tvp,
-    textured vegetable protein, okara, kinako`),
+    textured vegetable protein, soynut, okara, kinako`),
   foods: splitPhrases(`tofu, bean curd, tempeh, edamame, miso, natto, yuba, tamari, shoyu`),
   dishes: splitPhrases(`teriyaki, hoisin, ponzu, gochujang, doenjang, black bean sauce,
     liquid aminos, lo mein, chow mein, fried rice, bulgogi, impossible burger`),
@@ -18,7 +18,7 @@ export const SOY_VOCABULARY: Vocabulary = {
       'lecithin (, lecithin (from, lecithin from, lecithin:, e322 (, e322 (from',
       OTHER_LECITHIN_SOURCES,
     ),
-    ...combinePhrases('sunflower, rapeseed', 'lecithin (e322'),
+    ...combinePhrases('sunflower, rapeseed', 'lecithin e322, lecithin (e322'),
     ...splitPhrases('chickpea miso, chickpea tofu'),
   ],
 };
