@@ -1,6 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native';
 
 process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
 
@@ -24,3 +24,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
+
+jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn() }));
+
+// The toast library keeps its toasts in module state, which outlives a test's render.
+afterEach(() => {
+  cleanup();
+  require('@backpackapp-io/react-native-toast').toast.remove();
+});
