@@ -1,0 +1,65 @@
+import { useRef, useState } from 'react';
+
+import { ApiError, useAppData, useSession } from '@/data';
+import { useServices } from '@/services/ServicesContext';
+
+type PurchaseAction = 'purchase' | 'restore' | 'retry';
+
+export type PurchaseOutcome =
+  'verified' | 'refused' | 'unverified' | 'nothingToRestore' | 'storeFailed';
+
+export interface Purchase {
+  runningAction: PurchaseAction | null;
+  /** The result of the last action. Null after a cancelled purchase. */
+  outcome: PurchaseOutcome | null;
+  hasPendingReceipt: boolean;
+  runAction: (action: PurchaseAction) => void;
+}
+
+/** Gets a receipt from the store, or takes the pending one, and has the server verify it. */
+export function usePurchase(): Purchase {
+  const { billing } = useServices();
+  const { session } = useAppData();
+  const { pendingReceipt } = useSession();
+  const [runningAction, setRunningAction] = useState<PurchaseAction | null>(null);
+  const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
+  // State updates too late to stop a double tap from starting two purchases.
+  const isRunningRef = useRef(false);
+
+  const verifyReceipt = async (receipt: string): Promise<PurchaseOutcome> => {
+    try {
+      await session.verifyReceipt(receipt);
+      return 'verified';
+    } catch (error) {
+      const isRefused = error instanceof ApiError && error.code === 'receipt_refused';
+      return isRefused ? 'refused' : 'unverified';
+    }
+  };
+
+  const resolveOutcome = async (action: PurchaseAction): Promise<PurchaseOutcome | null> => {
+    try {
+      const receipt = action === 'retry' ? pendingReceipt : await billing[action]();
+      if (receipt !== null) return await verifyReceipt(receipt);
+      return action === 'restore' ? 'nothingToRestore' : null;
+    } catch {
+      return 'storeFailed';
+    }
+  };
+
+  const runAction = async (action: PurchaseAction): Promise<void> => {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setRunningAction(action);
+    setOutcome(null);
+    setOutcome(await resolveOutcome(action));
+    setRunningAction(null);
+    isRunningRef.current = false;
+  };
+
+  return {
+    runningAction,
+    outcome,
+    hasPendingReceipt: pendingReceipt !== null,
+    runAction: (action) => void runAction(action),
+  };
+}
