@@ -1,5 +1,6 @@
 import type { Change, DeleteChange, SaveChange } from './changes';
 import type { Diary } from './diary';
+import { recordDeletedBabyVolumes } from './milk';
 
 const BABY_COLLECTIONS = [
   'bottleFeeds',
@@ -19,27 +20,15 @@ export function buildBabyEntryDeletions(diary: Diary, babyId: string): DeleteCha
   });
 }
 
-function buildBatchChanges(diary: Diary, babyId: string): SaveChange[] {
-  const volumeMlByBatchId = new Map<string, number>();
-  for (const { babyId: bottleBabyId, batchId, volumeMl } of diary.bottleFeeds) {
-    if (bottleBabyId !== babyId || batchId === null) continue;
-    volumeMlByBatchId.set(batchId, (volumeMlByBatchId.get(batchId) ?? 0) + volumeMl);
-  }
-  return diary.milkBatches.flatMap((batch): SaveChange[] => {
-    const volumeMl = volumeMlByBatchId.get(batch.id);
-    if (volumeMl === undefined) return [];
-    // Two offline phones can overdraw a batch; the cap keeps the sum within the API's limit.
-    const deletedBabiesVolumeMl = Math.min(batch.volumeMl, batch.deletedBabiesVolumeMl + volumeMl);
-    return [
-      { type: 'save', collection: 'milkBatches', record: { ...batch, deletedBabiesVolumeMl } },
-    ];
-  });
-}
-
 /** Deletes the baby `babyId` with its entries. The milk that it drank stays out of its batches. */
 export function buildBabyDeletionChanges(diary: Diary, babyId: string): Change[] {
+  const bottles = diary.bottleFeeds.filter((bottle) => bottle.babyId === babyId);
   return [
-    ...buildBatchChanges(diary, babyId),
+    ...recordDeletedBabyVolumes(diary, bottles).map((record): SaveChange => ({
+      type: 'save',
+      collection: 'milkBatches',
+      record,
+    })),
     ...buildBabyEntryDeletions(diary, babyId),
     { type: 'delete', collection: 'babies', id: babyId },
   ];
