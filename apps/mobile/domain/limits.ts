@@ -22,3 +22,4 @@ export const PASSWORD_MIN_LENGTH = 8;
 export const PASSWORD_MAX_LENGTH = 128;
 export const SUPPORT_MESSAGE_MAX_LENGTH = 5000;
 export const FUTURE_TOLERANCE_MINUTES = 5;
+export const LINK_LIFETIME_MINUTES = 15;

@@ -3,15 +3,18 @@ import { Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 
-import { useCollection, usePreferences, useSession } from '@/data';
+import { usePreferences, useSession } from '@/data';
+import { useSessionStage } from '@/modules/auth';
 import { FONT_ASSETS } from '@/shared/theme/fonts';
+
+const FADE_OPTIONS = { animation: 'fade' } as const;
 
 /** Allows one group of routes at a time, by the state of the session. */
 export function RootNavigator(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const { isLoaded: arePreferencesLoaded } = usePreferences();
-  const { status, account } = useSession();
-  const hasBaby = useCollection('babies').length > 0;
+  const { status } = useSession();
+  const stage = useSessionStage();
   // A font that fails to load must not lock the user out: the system font takes its place.
   const isReady =
     (areFontsLoaded || fontError !== null) && arePreferencesLoaded && status !== 'loading';
@@ -22,12 +25,28 @@ export function RootNavigator(): ReactNode {
 
   if (!isReady) return null;
 
-  const isOnboarded = hasBaby && Boolean(account?.disclaimerAcceptedAt);
+  // When a guard removes every open screen, the first allowed screen opens.
   return (
-    <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
-      <Stack.Protected guard={status === 'signedIn' && isOnboarded}>
-        <Stack.Screen name="(app)" />
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Protected guard={stage === 'ready'}>
+        <Stack.Screen name="(app)" options={FADE_OPTIONS} />
       </Stack.Protected>
+      <Stack.Protected guard={stage === 'onboarding'}>
+        <Stack.Screen name="onboarding" options={FADE_OPTIONS} />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'restoring'}>
+        <Stack.Screen name="restoring" options={FADE_OPTIONS} />
+      </Stack.Protected>
+      <Stack.Protected guard={stage === 'signedOut'}>
+        <Stack.Screen name="welcome" options={FADE_OPTIONS} />
+        <Stack.Screen name="sign-up" />
+        <Stack.Screen name="sign-in" />
+        <Stack.Screen name="sign-in-link" />
+      </Stack.Protected>
+      <Stack.Protected guard={status === 'signedIn'}>
+        <Stack.Screen name="delete-account" />
+      </Stack.Protected>
+      <Stack.Screen name="auth/verify" />
     </Stack>
   );
 }

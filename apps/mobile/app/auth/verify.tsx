@@ -1,0 +1,1 @@
+export { LinkVerificationScreen as default } from '@/modules/auth';

@@ -1,0 +1,13 @@
+export { EmailField } from './components/EmailField';
+export { LinkVerificationScreen } from './components/LinkVerificationScreen';
+export { PasswordField } from './components/PasswordField';
+export { RestoringScreen } from './components/RestoringScreen';
+export { SignInLinkScreen } from './components/SignInLinkScreen';
+export { SignInScreen } from './components/SignInScreen';
+export { SignOutSheet } from './components/SignOutSheet';
+export { SignUpScreen } from './components/SignUpScreen';
+export { SubmitButton } from './components/SubmitButton';
+export { WelcomeScreen } from './components/WelcomeScreen';
+export { emailFormSchema, newPasswordFormSchema } from './credentialSchemas';
+export { useFormRequest, type FormRequest } from './hooks/useFormRequest';
+export { useSessionStage } from './hooks/useSessionStage';

@@ -1,0 +1,2 @@
+export { DisclaimerScreen } from './components/DisclaimerScreen';
+export { OnboardingScreen } from './components/OnboardingScreen';

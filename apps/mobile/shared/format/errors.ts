@@ -1,0 +1,9 @@
+import { ApiError } from '@/data';
+
+export const WRITE_FAILED_MESSAGE =
+  'Couldn’t save on this phone. Free up some space, then try again.';
+
+/** The text for a rejected session or diary action, which fails on the API or on storage. */
+export function formatActionError(error: Error): string {
+  return error instanceof ApiError ? error.message : WRITE_FAILED_MESSAGE;
+}
