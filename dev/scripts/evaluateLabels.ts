@@ -1,4 +1,5 @@
-// Prints the built-in triggers that the matcher finds in each `{id, text}` line of a JSON Lines file.
+// Usage: npm run -s eval:labels -- LABELS.jsonl
+// Prints one JSON line of built-in triggers for each label. docs/keywords.md has both formats.
 import { readFileSync } from 'node:fs';
 import { z } from 'zod';
 

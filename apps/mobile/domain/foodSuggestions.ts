@@ -15,10 +15,8 @@ type FoodEntry = Meal | SolidFeed;
 interface MonthIndex {
   entries: readonly FoodEntry[];
   /** The latest food of each spelling, newest first. */
-  foods: FoodItem[];
-  /** `toSearchText` of each food's name, in the same order. */
-  searchTexts: string[];
-  /** All of `searchTexts`, to rule out the month with one native search. */
+  searchableFoods: { food: FoodItem; searchText: string }[];
+  /** Every `searchText`, to rule out the month with one native search. */
   joinedSearchText: string;
 }
 
@@ -57,9 +55,12 @@ function buildMonthIndex(entries: readonly FoodEntry[]): MonthIndex {
   for (const entry of [...entries].reverse()) {
     for (const food of entry.foods) if (!foodByName.has(food.name)) foodByName.set(food.name, food);
   }
-  const searchTexts = [...foodByName.keys()].map(toSearchText);
-  const foods = [...foodByName.values()];
-  return { entries, foods, searchTexts, joinedSearchText: searchTexts.join('\n') };
+  const searchableFoods = [...foodByName.values()].map((food) => ({
+    food,
+    searchText: toSearchText(food.name),
+  }));
+  const joinedSearchText = searchableFoods.map(({ searchText }) => searchText).join('\n');
+  return { entries, searchableFoods, joinedSearchText };
 }
 
 function getMonthIndex(entries: readonly FoodEntry[]): MonthIndex {
@@ -72,6 +73,10 @@ function getMonthIndex(entries: readonly FoodEntry[]): MonthIndex {
   const monthIndex = isUnchanged ? { ...cachedIndex, entries } : buildMonthIndex(entries);
   if (firstEntry) monthIndexByFirstEntry.set(firstEntry, monthIndex);
   return monthIndex;
+}
+
+function hasAllTerms(searchText: string, terms: readonly string[]): boolean {
+  return terms.every((term) => searchText.includes(term));
 }
 
 function dropDeletedTags(foods: readonly FoodItem[], diary: Diary): FoodItem[] {
@@ -99,20 +104,18 @@ export function suggestFoods(
 ): FoodItem[] {
   const terms = toSearchText(query).match(/ \S+/g);
   if (terms === null) return [];
-  const hasAllTerms = (searchText: string): boolean =>
-    terms.every((term) => searchText.includes(term));
+  const longestTerm = terms.reduce((left, right) => (right.length > left.length ? right : left));
 
   const foodBySearchText = new Map<string, FoodItem>();
   for (const monthEntries of splitByMonth(diary[collection])) {
     if (foodBySearchText.size >= maxCount) break;
-    const { foods, searchTexts, joinedSearchText } = getMonthIndex(monthEntries);
-    if (!hasAllTerms(joinedSearchText)) continue;
-    searchTexts.forEach((searchText, index) => {
-      const food = foods[index];
-      if (food && hasAllTerms(searchText) && !foodBySearchText.has(searchText)) {
-        foodBySearchText.set(searchText, food);
-      }
-    });
+    const { searchableFoods, joinedSearchText } = getMonthIndex(monthEntries);
+    if (!hasAllTerms(joinedSearchText, terms)) continue;
+    for (const { food, searchText } of searchableFoods) {
+      // The longest term rules out most names without the cost of a callback.
+      if (!searchText.includes(longestTerm) || foodBySearchText.has(searchText)) continue;
+      if (hasAllTerms(searchText, terms)) foodBySearchText.set(searchText, food);
+    }
   }
   return dropDeletedTags([...foodBySearchText.values()].slice(0, maxCount), diary);
 }

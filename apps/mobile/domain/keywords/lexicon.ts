@@ -31,8 +31,8 @@ const ENTRY_KINDS = [
 ] as const;
 
 /**
- * A lookalike that contains a second keyword still matches: "coconut cream" for Coconut. Dishes have
- * no lookalikes, since a veggie burger lacks the beef but keeps the bun.
+ * A lookalike that contains a second keyword still matches: "coconut cream" for Coconut. Dishes
+ * have no lookalikes, since a veggie burger lacks the beef but keeps the bun.
  */
 function collectLookalikes({ names, derivatives, foods }: Vocabulary): string[] {
   const keys = new Set([...names, ...derivatives, ...foods].map(getKeywordKey));

@@ -1,6 +1,7 @@
 import { normalizeText } from '../text';
 
 const MIN_INFLECTED_LENGTH = 4;
+const INFLECTED_FINAL_LETTERS = 'sei';
 
 /**
  * The comparison key of a word: equal for its singular, plural and possessive, in any case and with
@@ -8,7 +9,10 @@ const MIN_INFLECTED_LENGTH = 4;
  */
 export function getStem(word: string): string {
   const normalizedWord = normalizeText(word).replace(/['’]/g, '');
-  if (normalizedWord.length < MIN_INFLECTED_LENGTH) return normalizedWord;
+  const canBeInflected =
+    normalizedWord.length >= MIN_INFLECTED_LENGTH &&
+    INFLECTED_FINAL_LETTERS.includes(normalizedWord.slice(-1));
+  if (!canBeInflected) return normalizedWord;
   const singular = normalizedWord
     .replace(/(lea|loa|hal)ves$/, '$1f')
     .replace(/(pus|rus)es$/, '$1')

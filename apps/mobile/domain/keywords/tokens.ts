@@ -28,6 +28,8 @@ const TOKEN_PATTERN = new RegExp(
   'g',
 );
 
+const NUMBER_PATTERN = /^\d/;
+
 const SYMBOLS_BY_STEM = {
   '.': ['.', '!', '?', '。'],
   ',': [',', ';', '•', '·', '|', '、', '，', '،', ' - ', ' – ', ' — '],
@@ -48,7 +50,7 @@ let stemCache = new Map(SYMBOL_STEMS);
 
 function cacheStem(word: string): string {
   if (stemCache.size >= STEM_CACHE_MAX_SIZE) stemCache = new Map(SYMBOL_STEMS);
-  const stem = getStem(word);
+  const stem = NUMBER_PATTERN.test(word) ? word : getStem(word);
   stemCache.set(word, stem);
   return stem;
 }

@@ -59,7 +59,7 @@ export const RECIPE_WORDS = splitPhrases('water, salt, sugar, oil, flour, starch
 export const COMPOUND_PARTS = splitPhrases(`flour, meal, starch, powder, protein, solid, oil, fat,
   extract, syrup, sauce, paste, juice, seed, flake, germ, bran, crumb, white, yolk, milk, butter,
   cream, cheese, lecithin, cake, bread, meat, burger, chip, whole, dried, skim, skimmed, organic,
-  contains, free, non`);
+  free, non`);
 
 /** Words that are never split, and that are rejoined when a line break leaves a keyword half. */
 export const INDIVISIBLE_WORDS = splitPhrases(`eggplant, buckwheat, nutmeg, butternut, buttercup,
