@@ -50,7 +50,11 @@ export function LinkFailure({ error, onRetry, onExit }: LinkFailureProps): React
 
   if (!refusal) {
     return (
-      <EmptyState pose="offline" title="Couldn’t check your link" message={formatActionError(error)}>
+      <EmptyState
+        pose="offline"
+        title="Couldn’t check your link"
+        message={formatActionError(error)}
+      >
         <Button label="Try again" onPress={onRetry} />
       </EmptyState>
     );

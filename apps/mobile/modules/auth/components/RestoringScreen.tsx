@@ -28,7 +28,11 @@ export function RestoringScreen(): ReactNode {
             title="Couldn’t load your diary"
             message={formatActionError(restoreError)}
           >
-            <Button label="Try again" isLoading={retry.isPending} onPress={() => void retry.run()} />
+            <Button
+              label="Try again"
+              isLoading={retry.isPending}
+              onPress={() => void retry.run()}
+            />
             <Button label="Sign out" variant="text" onPress={() => setIsSignOutOpen(true)} />
           </EmptyState>
         ) : (

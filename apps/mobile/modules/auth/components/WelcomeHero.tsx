@@ -13,7 +13,9 @@ export function WelcomeHero(): ReactNode {
     <View
       className="min-h-44 grow"
       onLayout={({ nativeEvent: { layout } }) =>
-        setDiscSize(Math.min(DISC_MAX_SIZE, Math.min(layout.width, layout.height) - 2 * DISC_MARGIN))
+        setDiscSize(
+          Math.min(DISC_MAX_SIZE, Math.min(layout.width, layout.height) - 2 * DISC_MARGIN),
+        )
       }
     >
       <View className="absolute -left-20 -top-16 h-52 w-52 rounded-full bg-white opacity-10" />

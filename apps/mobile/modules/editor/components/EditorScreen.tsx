@@ -1,6 +1,7 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 
+import { FailedSyncNotice } from '@/modules/sync';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { IconButton } from '@/shared/components/IconButton';
@@ -48,6 +49,7 @@ export function EditorScreen({
   return (
     <>
       <StackPage title={title} exitKind="close" action={deleteButton} footer={footer}>
+        <FailedSyncNotice recordId={editor.id} />
         {children}
       </StackPage>
       <DiscardSheet guard={editor.discardGuard} />

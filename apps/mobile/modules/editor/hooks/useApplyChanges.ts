@@ -3,9 +3,8 @@ import { useCallback } from 'react';
 
 import { UNDO_TIMEOUT_MS, useAppData } from '@/data';
 import type { Change } from '@/domain/changes';
+import { WRITE_FAILED_MESSAGE } from '@/shared/format/errors';
 import { showToast } from '@/shared/toast/showToast';
-
-const WRITE_FAILED_MESSAGE = 'Couldn’t save on this phone. Free up some space, then try again.';
 
 type ApplyChanges = (changes: Change[], message: string) => Promise<boolean>;
 

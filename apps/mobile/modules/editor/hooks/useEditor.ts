@@ -18,6 +18,7 @@ interface EditorOptions<Values extends FieldValues, Output> {
   /** Names the record in toasts: "Meal" gives "Meal saved". */
   noun: string;
   buildChanges: (values: Output, id: string) => Change[];
+  getSavedMessage?: (values: Output) => string;
   /** Leaves the editor after the write. The default returns to the previous screen. */
   onSaved?: (values: Output, id: string) => void;
 }
@@ -41,6 +42,7 @@ export function useEditor<Values extends FieldValues, Output>({
   record,
   noun,
   buildChanges,
+  getSavedMessage = () => `${noun} saved`,
   onSaved = closeScreen,
 }: EditorOptions<Values, Output>): Editor {
   const [id] = useState(() => record?.id ?? createId());
@@ -66,7 +68,7 @@ export function useEditor<Values extends FieldValues, Output>({
   };
 
   const saveValues = (values: Output): Promise<void> =>
-    writeAndLeave(buildChanges(values, id), `${noun} saved`, () => onSaved(values, id));
+    writeAndLeave(buildChanges(values, id), getSavedMessage(values), () => onSaved(values, id));
 
   return {
     collection,

@@ -32,7 +32,10 @@ function OnboardingFlow({ hasBaby }: OnboardingFlowProps): ReactNode {
     <>
       {step === 'isDisclaimerAccepted' && <DisclaimerCheckbox control={control} />}
       {saveError && <ErrorNotice message={formatActionError(saveError)} />}
-      <Button label={stepIndex < stepCount - 1 ? 'Continue' : 'Start logging'} onPress={submitStep} />
+      <Button
+        label={stepIndex < stepCount - 1 ? 'Continue' : 'Start logging'}
+        onPress={submitStep}
+      />
     </>
   );
   return (

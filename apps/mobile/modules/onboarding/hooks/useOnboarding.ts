@@ -59,9 +59,13 @@ export function useOnboarding(hasBaby: boolean): Onboarding {
     feedingMode: feedingModeSchema,
   });
   const form = useForm<Answers>({
-    resolver: zodResolver(babySchema.extend({ isDisclaimerAccepted: disclaimerSchema }), undefined, {
-      raw: true,
-    }),
+    resolver: zodResolver(
+      babySchema.extend({ isDisclaimerAccepted: disclaimerSchema }),
+      undefined,
+      {
+        raw: true,
+      },
+    ),
     mode: 'onChange',
     defaultValues: { name: '', birthDate: null, feedingMode: null, isDisclaimerAccepted: false },
   });

@@ -3,7 +3,13 @@ import type { ReactNode } from 'react';
 
 import { ENTRY_TYPES } from '@/shared/diary/entryTypes';
 
-const EDITOR_PATHS = Object.values(ENTRY_TYPES).map(({ editorPath }) => editorPath);
+const EDITOR_PATHS = [
+  ...Object.values(ENTRY_TYPES).map(({ editorPath }) => editorPath),
+  '/trigger',
+  '/favorite',
+  '/baby',
+  '/scanner',
+];
 
 // Editors are cards that slide up, not native modals: iOS draws a modal above the toast.
 export function AppNavigator(): ReactNode {

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 
 import { toCalendarDate } from '@/domain/calendar';
 import { BabySwitcher } from '@/modules/babies';
+import { TrialBanner } from '@/modules/subscription';
+import { SyncNotice } from '@/modules/sync';
 import { openEditor } from '@/modules/timeline';
 import { TabPage } from '@/shared/components/TabPage';
 import { formatLongDate } from '@/shared/format/dates';
@@ -14,6 +16,8 @@ export function TodayScreen(): ReactNode {
   const today = toCalendarDate(useNow());
   return (
     <TabPage title="Today" overline={formatLongDate(today)} accessory={<BabySwitcher />}>
+      <SyncNotice />
+      <TrialBanner />
       <QuickAddGrid onSelect={openEditor} />
       <Timeline today={today} />
     </TabPage>
