@@ -6,7 +6,7 @@ import {
   buildSolidFeed,
   buildTrigger,
 } from '@/testing/factories';
-import { buildBackTagChanges, findBackTagGroups } from './backTagging';
+import { buildBackTagChanges, findBackTagGroups, searchBackTagGroups } from './backTagging';
 import { FOODS_MAX_COUNT } from './limits';
 import { BUILT_IN_TRIGGER_BY_CODE } from './triggers';
 
@@ -52,6 +52,20 @@ describe('findBackTagGroups', () => {
     const diary = buildDiary({ meals: [buildMeal({ name: 'Oat bowl', foods })] });
 
     expect(findBackTagGroups(diary, OATS)).toEqual([]);
+  });
+});
+
+describe('a long diary', () => {
+  const diary = buildDiary({
+    meals: Array.from({ length: 1000 }, () => buildMeal({ name: 'Oats' })),
+  });
+
+  it('is searched in several steps', () => {
+    expect([...searchBackTagGroups(diary, OATS)].length).toBeGreaterThan(1);
+  });
+
+  it('is counted across all steps', () => {
+    expect(findBackTagGroups(diary, OATS)).toMatchObject([{ count: 1000 }]);
   });
 });
 

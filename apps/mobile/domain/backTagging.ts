@@ -14,6 +14,9 @@ export interface BackTagGroup {
   count: number;
 }
 
+/** About 4 ms without a JIT when every name is distinct. */
+const NAMES_PER_SEARCH_STEP = 400;
+
 type FoodRecord = Meal | SolidFeed | Favorite;
 
 /** Returns the group key of a name that matches the trigger, else null. */
@@ -55,17 +58,36 @@ function visitCandidates(
   if (key !== null) visit({ name: record.name, brand: '', triggerIds: [] }, key);
 }
 
-/** The groups for `trigger`, which can be an unsaved draft, most frequent first. */
-export function findBackTagGroups(diary: Diary, trigger: KeywordSource): BackTagGroup[] {
+/** `findBackTagGroups` in steps of a few milliseconds, so that a screen can answer between them. */
+export function* searchBackTagGroups(
+  diary: Diary,
+  trigger: KeywordSource,
+): Generator<void, BackTagGroup[]> {
   const matchName = createNameMatcher(trigger);
   const groupByKey = new Map<string, BackTagGroup>();
   const countFood = ({ name }: FoodItem, key: string): void => {
     groupByKey.set(key, { key, name, count: (groupByKey.get(key)?.count ?? 0) + 1 });
   };
+  let stepNameCount = 0;
   for (const records of [diary.favorites, diary.solidFeeds, diary.meals]) {
-    for (const record of records) visitCandidates(record, trigger.id, matchName, countFood);
+    for (const record of records) {
+      visitCandidates(record, trigger.id, matchName, countFood);
+      stepNameCount += record.foods.length + 1;
+      if (stepNameCount >= NAMES_PER_SEARCH_STEP) {
+        stepNameCount = 0;
+        yield;
+      }
+    }
   }
   return [...groupByKey.values()].sort((left, right) => right.count - left.count);
+}
+
+/** The groups for `trigger`, which can be an unsaved draft, most frequent first. */
+export function findBackTagGroups(diary: Diary, trigger: KeywordSource): BackTagGroup[] {
+  const search = searchBackTagGroups(diary, trigger);
+  let step = search.next();
+  while (!step.done) step = search.next();
+  return step.value;
 }
 
 /** The changes that add `trigger` to the foods of the groups whose key is in `groupKeys`. */

@@ -10,10 +10,10 @@ export interface Token {
   isLineStart: boolean;
 }
 
-// Latin, combining marks, Greek, Cyrillic, Hebrew, Arabic, Indic, Georgian, Ethiopic and ligatures.
+// Combining marks, Greek, Cyrillic, Hebrew, Latin, Arabic, Indic, Georgian, Ethiopic and ligatures.
 const LETTERS =
-  'a-zA-Z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u02af\\u0300-\\u05ff\\u0620-\\u06d3' +
-  '\\u0900-\\u0963\\u0970-\\u0dff\\u10a0-\\u10ff\\u1200-\\u135a\\u1e00-\\u1fff\\ufb00-\\ufb06';
+  '\\u0300-\\u05ffa-zA-Z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u02af\\u0620-\\u06d3' +
+  '\\u08a0-\\u0963\\u0970-\\u0dff\\u10a0-\\u10ff\\u1200-\\u135a\\u1e00-\\u1fff\\ufb00-\\ufb06';
 // Thai, Lao, kana, Han and Hangul compound without spaces, so each character is a token.
 const UNSPACED_LETTERS = '\\u0e00-\\u0eff\\u3041-\\u30fa\\u30fc\\u3400-\\u9fff\\uac00-\\ud7a3';
 
