@@ -1,0 +1,1 @@
+export { EpisodeListScreen as default } from '@/modules/insights';

@@ -1,0 +1,1 @@
+export { TriggerReportScreen as default } from '@/modules/insights';

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { TriggerStat } from '@/domain/signals';
+import { AppText } from '@/shared/components/AppText';
+import { IconTile } from '@/shared/components/IconTile';
+import { SignalBadge } from '@/shared/diary/SignalBadge';
+import { TRIGGER_GLYPHS } from '@/shared/diary/triggerGlyphs';
+import { formatCount } from '@/shared/format/quantities';
+
+interface TriggerSummaryProps {
+  stat: TriggerStat;
+}
+
+/** A trigger's icon, name, counts and signal. */
+export function TriggerSummary({ stat }: TriggerSummaryProps): ReactNode {
+  const { trigger } = stat;
+  return (
+    <View className="flex-row items-center gap-3">
+      <IconTile glyph={TRIGGER_GLYPHS[trigger.icon]} tone={trigger.tone} />
+      <View className="flex-1 gap-0.5">
+        <AppText variant={stat.isFeatured ? 'heading' : 'label'} numberOfLines={2}>
+          {trigger.name}
+        </AppText>
+        <AppText variant="secondary">
+          {formatCount(stat.exposureCount, 'exposure')} · {`${stat.episodes.length}\u00a0linked`}
+        </AppText>
+      </View>
+      <View className="max-w-[42%]">
+        <SignalBadge stat={stat} />
+      </View>
+    </View>
+  );
+}

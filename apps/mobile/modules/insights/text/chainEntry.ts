@@ -1,0 +1,74 @@
+import type { FoodItem, Symptom } from '@/domain/records';
+import type { ChainEntry } from '@/domain/signals';
+import type { Trigger } from '@/domain/triggers';
+import { formatVolume, type VolumeUnit } from '@/domain/volume';
+import { getSeverityLabel, getSymptomLabel, NURSING_SIDE_LABELS } from '@/shared/diary/labels';
+import { formatDuration, formatList } from '@/shared/format/quantities';
+
+import { formatFoodNames } from './phrases';
+
+interface ChainEntryText {
+  action: string;
+  title: string;
+  detail?: string;
+}
+
+interface ChainContext {
+  trigger: Trigger;
+  babyName: string;
+  volumeUnit: VolumeUnit;
+}
+
+/** "Soy in Tofu (Nasoya) and Edamame" */
+function describeTaggedFoods(foods: readonly FoodItem[], trigger: Trigger): string {
+  const names = foods
+    .filter((food) => food.triggerIds.includes(trigger.id))
+    .map(({ name, brand }) => (brand ? `${name} (${brand})` : name));
+  return `${trigger.name} in ${formatList(names)}`;
+}
+
+function describeSymptom({ severity, durationMin, note }: Symptom): string {
+  const duration = durationMin === null ? '' : ` · ${formatDuration(durationMin)}`;
+  const summary = `${getSeverityLabel(severity)}, ${severity} of 5${duration}`;
+  return note ? `${summary}\n“${note}”` : summary;
+}
+
+export function describeChainEntry(
+  { collection, record }: ChainEntry,
+  { trigger, babyName, volumeUnit }: ChainContext,
+): ChainEntryText {
+  switch (collection) {
+    case 'meals':
+      return {
+        action: 'You ate',
+        title: record.name,
+        detail: describeTaggedFoods(record.foods, trigger),
+      };
+    case 'milkBatches':
+      return { action: 'You pumped', title: formatVolume(record.volumeMl, volumeUnit) };
+    case 'bottleFeeds':
+      return {
+        action: `${babyName} drank`,
+        title: `${formatVolume(record.volumeMl, volumeUnit)} of that milk`,
+      };
+    case 'nursingFeeds':
+      return {
+        action: `${babyName} nursed`,
+        title: `${NURSING_SIDE_LABELS[record.side]} · ${formatDuration(record.minutes)}`,
+      };
+    case 'solidFeeds': {
+      const taggedFoods = describeTaggedFoods(record.foods, trigger);
+      return {
+        action: `${babyName} ate`,
+        title: formatFoodNames(record.foods),
+        detail: record.amount ? `${taggedFoods} · ${record.amount}` : taggedFoods,
+      };
+    }
+    case 'symptoms':
+      return {
+        action: 'You noticed',
+        title: getSymptomLabel(record.type),
+        detail: describeSymptom(record),
+      };
+  }
+}
