@@ -133,3 +133,21 @@ export function getRecentMeals(diary: Diary, maxCount = DEFAULT_SUGGESTION_COUNT
     foods: dropDeletedTags(meal.foods, diary),
   }));
 }
+
+/** What to offer for a typed meal name: matching `recentMeals`, then single foods logged before. */
+export function suggestMeals(
+  diary: Diary,
+  recentMeals: readonly Meal[],
+  query: string,
+): Pick<Meal, 'name' | 'foods'>[] {
+  const terms = toSearchText(query).match(/ \S+/g) ?? [];
+  const meals = recentMeals.filter(({ name }) => {
+    const searchText = toSearchText(name);
+    return terms.every((term) => searchText.includes(term));
+  });
+  const mealNames = new Set(meals.map(({ name }) => normalizeText(name)));
+  const singleFoodMeals = suggestFoods(diary, 'meals', query)
+    .filter(({ name }) => !mealNames.has(normalizeText(name)))
+    .map((food) => ({ name: food.name, foods: [food] }));
+  return [...meals, ...singleFoodMeals].slice(0, DEFAULT_SUGGESTION_COUNT);
+}

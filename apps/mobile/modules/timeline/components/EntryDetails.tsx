@@ -22,7 +22,7 @@ function DetailText({ text }: { text: string }): ReactNode {
   );
 }
 
-function FoodDetails({ foods }: { foods: FoodItem[] }): ReactNode {
+export function FoodDetails({ foods }: { foods: FoodItem[] }): ReactNode {
   const triggerIndex = buildTriggerIndex(useCollection('triggers'));
   const triggers = collectTriggerIds(foods).flatMap((id) => triggerIndex.get(id) ?? []);
   if (triggers.length === 0) return <DetailText text="No triggers tagged" />;

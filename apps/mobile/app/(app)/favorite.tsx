@@ -1,0 +1,1 @@
+export { FavoriteEditorScreen as default } from '@/modules/favorites';

@@ -1,0 +1,1 @@
+export { SolidsEditorScreen as default } from '@/modules/solids';

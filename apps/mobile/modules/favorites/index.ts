@@ -1,0 +1,3 @@
+export { FavoriteEditorScreen } from './components/FavoriteEditorScreen';
+export { FavoritesRow } from './components/FavoritesRow';
+export { FavoritesScreen } from './components/FavoritesScreen';

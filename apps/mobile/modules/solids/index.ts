@@ -1,0 +1,1 @@
+export { SolidsEditorScreen } from './components/SolidsEditorScreen';
