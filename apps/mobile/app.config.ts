@@ -62,12 +62,8 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-mlkit-ocr', { iosEngine: 'vision' }],
     [
-      '@react-native-community/datetimepicker',
-      {
-        android: {
-          datePicker: { colorAccent: { light: colors.light.primary, dark: colors.dark.primary } },
-        },
-      },
+      './plugins/withAndroidAccentColor',
+      { light: colors.light.primary, dark: colors.dark.primary },
     ],
     ['./plugins/withAsyncStorageLimit', { sizeMb: 512 }],
   ],
