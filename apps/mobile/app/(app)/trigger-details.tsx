@@ -1,0 +1,1 @@
+export { TriggerDetailsScreen as default } from '@/modules/triggers';

@@ -1,0 +1,1 @@
+export { TriggerEditorScreen as default } from '@/modules/triggers';

@@ -1,0 +1,1 @@
+export { TriggerListScreen as default } from '@/modules/triggers';
