@@ -1,9 +1,8 @@
-import { ApiError } from '@/data';
-
 export const WRITE_FAILED_MESSAGE =
   'Couldn’t save on this phone. Free up some space, then try again.';
 
 /** The text for a rejected session or diary action, which fails on the API or on storage. */
 export function formatActionError(error: Error): string {
-  return error instanceof ApiError ? error.message : WRITE_FAILED_MESSAGE;
+  // An ApiError's message is written for the user. shared/ may not import its class from data/.
+  return error.name === 'ApiError' ? error.message : WRITE_FAILED_MESSAGE;
 }

@@ -1,0 +1,2 @@
+export { SettingsScreen } from './components/SettingsScreen';
+export { SyncStatusScreen } from './components/SyncStatusScreen';
