@@ -1,0 +1,5 @@
+from django.urls import path
+
+from support.views import SupportView
+
+urlpatterns = [path("support", SupportView.as_view())]
