@@ -111,7 +111,7 @@ describe('the start time', () => {
 describe('clinician advice', () => {
   it('follows blood in stool, also on a day that an other factor covers', async () => {
     await renderApp({ route: '/symptom', records: { otherFactors: [buildOtherFactor()] } });
-    await chooseSymptom('Blood in stool', /^1/);
+    await chooseSymptom('Blood in stool', '1, Slight');
 
     await saveSymptom();
 
