@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { toCalendarDate } from '@/domain/calendar';
 import { BabySwitcher } from '@/modules/babies';
+import { FavoritesRow } from '@/modules/favorites';
 import { TrialBanner } from '@/modules/subscription';
 import { SyncNotice } from '@/modules/sync';
 import { openEditor } from '@/modules/timeline';
@@ -19,6 +20,7 @@ export function TodayScreen(): ReactNode {
       <SyncNotice />
       <TrialBanner />
       <QuickAddGrid onSelect={openEditor} />
+      <FavoritesRow />
       <Timeline today={today} />
     </TabPage>
   );
