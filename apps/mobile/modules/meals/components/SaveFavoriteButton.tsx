@@ -4,7 +4,7 @@ import { useRef, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
-import { createId, useCollection } from '@/data';
+import { createId, useAppData, useCollection } from '@/data';
 import { areFoodsEqual, findFavoriteByName } from '@/domain/favorites';
 import { useApplyChanges } from '@/modules/editor';
 import { useUsableTriggers } from '@/modules/triggers';
@@ -23,6 +23,7 @@ export function SaveFavoriteButton({ form }: SaveFavoriteButtonProps): ReactNode
   const content = resolveMealContent({ name, foods }, useUsableTriggers());
   const favorite = findFavoriteByName(useCollection('favorites'), content.name);
   const isSaved = favorite !== undefined && areFoodsEqual(favorite.foods, content.foods);
+  const { stores } = useAppData();
   const applyChanges = useApplyChanges();
   const isWritingRef = useRef(false);
 
@@ -30,10 +31,13 @@ export function SaveFavoriteButton({ form }: SaveFavoriteButtonProps): ReactNode
     if (isWritingRef.current) return;
     isWritingRef.current = true;
     Keyboard.dismiss();
-    const record = { id: favorite?.id ?? createId(), name: fields.name, foods: fields.foods };
+    // Validation is asynchronous, so a first tap can have stored the favorite since this render.
+    const { favorites } = stores.diary.getState().diary;
+    const existingId = findFavoriteByName(favorites, fields.name)?.id;
+    const record = { id: existingId ?? createId(), name: fields.name, foods: fields.foods };
     await applyChanges(
       [{ type: 'save', collection: 'favorites', record }],
-      favorite ? 'Favorite updated' : 'Added to favorites',
+      existingId ? 'Favorite updated' : 'Added to favorites',
     );
     isWritingRef.current = false;
   };
