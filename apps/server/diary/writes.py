@@ -38,6 +38,17 @@ def allocate_version(locked_user: User) -> int:
     return locked_user.sync_cursor
 
 
+def upsert_records(record_type: RecordType, records: list[Record]) -> None:
+    key_names = ["user", "id"]
+    fields = record_type.model._meta.concrete_fields
+    record_type.model._default_manager.bulk_create(
+        records,
+        update_conflicts=True,
+        unique_fields=key_names,
+        update_fields=[field.name for field in fields if field.name not in key_names],
+    )
+
+
 def save_record(*, user: User, record_type: RecordType, values: dict[str, Any]) -> Record:
     """Insert or replace the record with the id `values["id"]`. The last write wins."""
     record_id = values["id"]
@@ -53,12 +64,7 @@ def save_record(*, user: User, record_type: RecordType, values: dict[str, Any]) 
 
         old_photo_ids = _get_photo_ids(owner, record_type, record_id)
         record = record_type.model(user=owner, version=allocate_version(owner), **values)
-        record_type.model._default_manager.bulk_create(
-            [record],
-            update_conflicts=True,
-            unique_fields=["user", "id"],
-            update_fields=["version", *(name for name in values if name != "id")],
-        )
+        upsert_records(record_type, [record])
         removed_photo_ids = old_photo_ids.difference(values.get("photo_ids", []))
         delete_unlisted_photos(user=owner, photo_ids=removed_photo_ids)
     return record

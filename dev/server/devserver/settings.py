@@ -1,5 +1,7 @@
 """Development settings. PostgreSQL is the only service they need."""
 
+from tzlocal import get_localzone_name
+
 from config.settings.base import *
 from config.settings.base import (
     INSTALLED_APPS,
@@ -12,6 +14,8 @@ from devserver.paths import REPOSITORY_DIRECTORY
 
 SECRET_KEY = "development-only-key-that-protects-nothing"
 ALLOWED_HOSTS = ["*"]
+# The sample diaries have breakfast in the developer's morning.
+TIME_ZONE = get_localzone_name() or "UTC"
 PUBLIC_URL = env.str("PUBLIC_URL", default="http://localhost:8000").rstrip("/")
 
 DATABASE_URL = env.str("DATABASE_URL", default="postgres://postgres@127.0.0.1:5432/milktrail")

@@ -5,6 +5,7 @@ from django.core.management import call_command
 from django.core.management.base import BaseCommand
 
 from devserver.databases import create_database_if_missing
+from devserver.seed.accounts import seed_accounts
 
 
 class Command(BaseCommand):
@@ -13,3 +14,4 @@ class Command(BaseCommand):
     def handle(self, *args: Any, **options: Any) -> None:
         create_database_if_missing(settings.DATABASE_URL)
         call_command("migrate", verbosity=0)
+        seed_accounts()

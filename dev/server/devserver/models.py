@@ -1,0 +1,9 @@
+from django.conf import settings
+from django.db import models
+
+
+class SeedManifest(models.Model):
+    """What the seed last wrote for an account. A record at another version was edited since."""
+
+    user = models.OneToOneField(settings.AUTH_USER_MODEL, on_delete=models.CASCADE)
+    version_by_record_id = models.JSONField(default=dict)
