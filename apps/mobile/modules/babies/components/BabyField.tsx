@@ -13,16 +13,24 @@ import { Section } from '@/shared/components/Section';
 interface BabyFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
+  onChange?: (babyId: string) => void;
 }
 
 /** Chooses the baby of an entry. It is hidden while there is only one. */
 export function BabyField<Values extends FieldValues, Output>({
   control,
   name,
+  onChange,
 }: BabyFieldProps<Values, Output>): ReactNode {
   const babies = useCollection('babies');
   const { field } = useController({ control, name });
   if (babies.length < 2) return null;
+
+  const selectBaby = (babyId: string): void => {
+    field.onChange(babyId);
+    onChange?.(babyId);
+  };
+
   return (
     <Section title="Which baby?">
       <ChipGroup>
@@ -32,7 +40,7 @@ export function BabyField<Values extends FieldValues, Output>({
             role="radio"
             label={baby.name}
             isSelected={baby.id === field.value}
-            onPress={() => field.onChange(baby.id)}
+            onPress={() => selectBaby(baby.id)}
           />
         ))}
       </ChipGroup>

@@ -1,0 +1,1 @@
+export { BabyListScreen as default } from '@/modules/babies';

@@ -1,0 +1,1 @@
+export { BabyEditorScreen as default } from '@/modules/babies';
