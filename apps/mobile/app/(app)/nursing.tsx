@@ -1,0 +1,1 @@
+export { NursingEditorScreen as default } from '@/modules/nursing';

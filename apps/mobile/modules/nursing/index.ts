@@ -1,0 +1,1 @@
+export { NursingEditorScreen } from './components/NursingEditorScreen';
