@@ -1,4 +1,4 @@
-import { MS_PER_HOUR } from './calendar';
+import { MS_PER_HOUR, MS_PER_MINUTE } from './calendar';
 import { type Diary, getRecordsInRange } from './diary';
 import type { BottleFeed, Meal, MilkBatch, Timestamp } from './records';
 import { buildTriggerIndex, collectTriggerIds, type Trigger } from './triggers';
@@ -29,6 +29,9 @@ export type BottleError =
   | { code: 'before_expressed'; expressedAt: Timestamp }
   | { code: 'exceeds_remaining'; remainingMl: number };
 
+export type BatchError =
+  { code: 'after_bottle'; fedAt: Timestamp } | { code: 'below_fed_volume'; fedVolumeMl: number };
+
 // A diary list keeps its identity until it changes, so the bottles are summed once per change.
 const bottleVolumeCache = new WeakMap<readonly BottleFeed[], Map<string, number>>();
 
@@ -44,7 +47,7 @@ function sumBottleVolumesByBatchId(bottles: readonly BottleFeed[]): Map<string, 
   return volumes;
 }
 
-function getFedVolumeMl(diary: Diary, batch: MilkBatch): number {
+export function getFedVolumeMl(diary: Diary, batch: MilkBatch): number {
   const bottleVolumeMl = sumBottleVolumesByBatchId(diary.bottleFeeds).get(batch.id) ?? 0;
   return bottleVolumeMl + batch.deletedBabiesVolumeMl;
 }
@@ -60,6 +63,10 @@ function computeBalance(batch: MilkBatch, fedVolumeMl: number): BatchBalance {
 
 export function getBatchBalance(diary: Diary, batch: MilkBatch): BatchBalance {
   return computeBalance(batch, getFedVolumeMl(diary, batch));
+}
+
+export function isUnfinished({ status }: BatchBalance): boolean {
+  return status === 'stored' || status === 'partly_used';
 }
 
 /** The balance as if `editedBottle`, if any, had not been fed. */
@@ -79,10 +86,7 @@ function getBalanceWithoutBottle(
 export function getUnfinishedBatches(diary: Diary, editedBottle?: BottleFeed): BatchBalance[] {
   return diary.milkBatches
     .map((batch) => getBalanceWithoutBottle(diary, batch, editedBottle))
-    .filter(
-      ({ batch, status }) =>
-        status === 'stored' || status === 'partly_used' || batch.id === editedBottle?.batchId,
-    );
+    .filter((balance) => isUnfinished(balance) || balance.batch.id === editedBottle?.batchId);
 }
 
 /** Undefined for an unknown source: a null `batchId`, or that of a deleted batch. */
@@ -109,6 +113,12 @@ export function getBatchDiet(diary: Diary, expressedAt: Timestamp): BatchDiet {
   };
 }
 
+/** Ignores seconds, which "Now" stores and the time picker neither shows nor sets. */
+function isInEarlierMinute(timestamp: Timestamp, reference: Timestamp): boolean {
+  const toMinuteIndex = (value: Timestamp): number => Math.floor(Date.parse(value) / MS_PER_MINUTE);
+  return toMinuteIndex(timestamp) < toMinuteIndex(reference);
+}
+
 /**
  * Why `bottle` cannot be saved, or null. `editedBottle` is its stored version, if any. A bottle
  * within the rounding tolerance keeps its typed volume; the batch's remainder is clamped to 0.
@@ -120,7 +130,7 @@ export function findBottleError(
 ): BottleError | null {
   const batch = findBatch(diary, bottle.batchId);
   if (!batch) return null;
-  if (bottle.fedAt < batch.expressedAt) {
+  if (isInEarlierMinute(bottle.fedAt, batch.expressedAt)) {
     return { code: 'before_expressed', expressedAt: batch.expressedAt };
   }
 
@@ -130,6 +140,27 @@ export function findBottleError(
   const { remainingMl } = getBalanceWithoutBottle(diary, batch, editedBottle);
   const maxVolumeMl = remainingMl === 0 ? 0 : remainingMl + ROUNDING_TOLERANCE_ML;
   return bottle.volumeMl > maxVolumeMl ? { code: 'exceeds_remaining', remainingMl } : null;
+}
+
+/**
+ * Why `storedBatch` cannot take the values of `edit`, or null. Only a later time or a smaller
+ * volume is checked, so a batch that two offline phones left inconsistent stays editable.
+ */
+export function findBatchError(
+  diary: Diary,
+  edit: Pick<MilkBatch, 'expressedAt' | 'volumeMl'>,
+  storedBatch: MilkBatch,
+): BatchError | null {
+  const firstBottle = diary.bottleFeeds.find((bottle) => bottle.batchId === storedBatch.id);
+  const isLater = edit.expressedAt > storedBatch.expressedAt;
+  if (firstBottle && isLater && isInEarlierMinute(firstBottle.fedAt, edit.expressedAt)) {
+    return { code: 'after_bottle', fedAt: firstBottle.fedAt };
+  }
+
+  const fedVolumeMl = getFedVolumeMl(diary, storedBatch);
+  const isSmaller = edit.volumeMl < storedBatch.volumeMl;
+  const isOverdrawn = edit.volumeMl + ROUNDING_TOLERANCE_ML < fedVolumeMl;
+  return isSmaller && isOverdrawn ? { code: 'below_fed_volume', fedVolumeMl } : null;
 }
 
 /** The batches that `deletedBabyBottles` came from, changed so that the milk does not return. */

@@ -1,0 +1,1 @@
+export { BottleEditorScreen as default } from '@/modules/milk';

@@ -1,0 +1,1 @@
+export { MilkInventoryScreen as default } from '@/modules/milk';

@@ -1,0 +1,1 @@
+export { PumpEditorScreen as default } from '@/modules/milk';

@@ -1,0 +1,3 @@
+export { BottleEditorScreen } from './components/BottleEditorScreen';
+export { MilkInventoryScreen } from './components/MilkInventoryScreen';
+export { PumpEditorScreen } from './components/PumpEditorScreen';
