@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { toCalendarDate } from '@/domain/calendar';
 import { BabySwitcher } from '@/modules/babies';
+import { OngoingFactors } from '@/modules/factors';
 import { FavoritesRow } from '@/modules/favorites';
 import { TrialBanner } from '@/modules/subscription';
 import { SyncNotice } from '@/modules/sync';
@@ -19,6 +20,7 @@ export function TodayScreen(): ReactNode {
     <TabPage title="Today" overline={formatLongDate(today)} accessory={<BabySwitcher />}>
       <SyncNotice />
       <TrialBanner />
+      <OngoingFactors />
       <QuickAddGrid onSelect={openEditor} />
       <FavoritesRow />
       <Timeline today={today} />

@@ -1,0 +1,1 @@
+export { FactorEditorScreen as default } from '@/modules/factors';

@@ -1,0 +1,2 @@
+export { FactorEditorScreen } from './components/FactorEditorScreen';
+export { OngoingFactors } from './components/OngoingFactors';
