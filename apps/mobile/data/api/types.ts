@@ -1,39 +1,21 @@
-import type { Collection, RecordByCollection, Timestamp } from '@/domain/records';
+import type { Collection, RecordByCollection } from '@/domain/records';
 
-export interface Account {
-  id: string;
-  email: string;
-  isEmailConfirmed: boolean;
-  hasPassword: boolean;
-  createdAt: Timestamp;
-  trialEndsAt: Timestamp;
-  proExpiresAt: Timestamp | null;
-  disclaimerAcceptedAt: Timestamp | null;
-}
+import type { components } from './schema';
 
-export interface Session {
-  token: string;
-  account: Account;
-}
+type Schemas = components['schemas'];
 
-export interface Credentials {
-  email: string;
-  password: string;
-}
+export type Account = Schemas['Account'];
+export type Session = Schemas['Session'];
+export type Credentials = Schemas['LoginRequest'];
+export type AccountUpdate = Schemas['PatchedAccountUpdateRequest'];
+export type SupportRequest = Schemas['SupportMessageRequest'];
+export type SyncPage = Schemas['SyncPage'];
 
-export interface AccountUpdate {
-  disclaimerAcceptedAt?: Timestamp;
-  email?: string;
-}
+type DomainRecords = { [C in Collection]: RecordByCollection[C][] };
+type AssertAssignable<Source extends Target, Target> = Source;
 
-export interface SupportRequest {
-  id: string;
-  message: string;
-}
-
-export interface SyncPage {
-  cursor: number;
-  hasMore: boolean;
-  records: { [C in Collection]: RecordByCollection[C][] };
-  deletions: { collection: Collection; id: string; mergedIntoId: string | null }[];
-}
+/** Fails to compile when a domain record and its schema in the OpenAPI file differ. */
+export type RecordContract = [
+  AssertAssignable<DomainRecords, Schemas['SyncRecords']>,
+  AssertAssignable<Schemas['SyncRecords'], DomainRecords>,
+];

@@ -6,13 +6,13 @@ import type { SyncPage } from '../api/types';
 import type { DiaryStore } from '../store/DiaryStore';
 import { buildSaveChanges } from '../store/records';
 
-/** Follows each chain of merges to its end. The server never stores a cycle. */
-function resolveMerges(mergeTargetIds: Record<string, string>): TagReplacements {
-  const resolveId = (id: string): string => {
-    const targetId = mergeTargetIds[id];
-    return targetId === undefined ? id : resolveId(targetId);
-  };
-  return new Map(Object.keys(mergeTargetIds).map((id) => [id, resolveId(id)]));
+/** Keeps every chain of merges one step long, so that one lookup finds a tag's final trigger. */
+function addMerge(targetIds: Map<string, string>, sourceId: string, targetId: string): void {
+  const finalId = targetIds.get(targetId) ?? targetId;
+  for (const [id, previousTargetId] of targetIds) {
+    if (previousTargetId === sourceId) targetIds.set(id, finalId);
+  }
+  targetIds.set(sourceId, finalId);
 }
 
 /** The server leaves the tags of a merged trigger in older rows, so every phone remaps them. */
@@ -35,16 +35,16 @@ async function applyPage(store: DiaryStore, page: SyncPage): Promise<void> {
   await store.confirmChanges([...buildSaveChanges(page.records), ...deletions]);
 
   const { pullState } = store.state;
-  const newMerges = page.deletions.flatMap(({ id, mergedIntoId }) =>
-    mergedIntoId ? [[id, mergedIntoId] as const] : [],
-  );
-  const mergeTargetIds = { ...pullState.mergeTargetIds, ...Object.fromEntries(newMerges) };
-  if (newMerges.length > 0) await applyMerges(store, resolveMerges(mergeTargetIds));
+  const targetIds = new Map(Object.entries(pullState.mergeTargetIds));
+  for (const { id, mergedIntoId } of page.deletions) {
+    if (mergedIntoId) addMerge(targetIds, id, mergedIntoId);
+  }
+  if (page.deletions.some(({ mergedIntoId }) => mergedIntoId)) await applyMerges(store, targetIds);
 
   // The cursor is written last, so that a restart before this write repeats the page.
   await store.updatePullState({
     cursor: page.cursor,
-    mergeTargetIds,
+    mergeTargetIds: Object.fromEntries(targetIds),
     hasFinishedFirstPull: pullState.hasFinishedFirstPull || !page.hasMore,
   });
 }

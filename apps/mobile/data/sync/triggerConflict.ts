@@ -7,29 +7,43 @@ import type { DiaryApi } from '../api/DiaryApi';
 import type { DiaryStore } from '../store/DiaryStore';
 import { buildSaveChange, getRecordId } from '../store/records';
 
+interface ConflictContext {
+  api: DiaryApi;
+  store: DiaryStore;
+}
+
+/** Writes once: each write is announced, and an announcement starts another push. */
+async function saveWithTemporaryName(
+  { api, store }: ConflictContext,
+  trigger: CustomTrigger,
+): Promise<void> {
+  const suffix = ` ${trigger.id.slice(-6)}`;
+  const confirmedTrigger = store.confirmed.diary.triggers.find(({ id }) => id === trigger.id);
+  if (confirmedTrigger?.name.endsWith(suffix)) return;
+  const prefix = [...trigger.name].slice(0, TRIGGER_NAME_MAX_LENGTH - suffix.length).join('');
+  const change = buildSaveChange('triggers', { ...trigger, name: prefix + suffix });
+  await store.confirmChanges([await api.saveRecord(change, !confirmedTrigger)]);
+}
+
 /**
  * Handles a 409 for `trigger`, whose name the server's trigger `existingId` has. Resolves to true
  * when it queued a merge, and to false when the save must be retried later.
  */
 export async function resolveTriggerConflict(
-  { api, store }: { api: DiaryApi; store: DiaryStore },
+  { api, store }: ConflictContext,
   trigger: CustomTrigger,
   existingId: string,
 ): Promise<boolean> {
-  const isNameSwap =
-    store.state.queue.get(existingId)?.change.type === 'save' &&
-    store.confirmed.getRecord(trigger.id) !== undefined;
-  if (isNameSwap) {
-    // Two triggers that exchange names would block each other forever, so one takes a temporary name.
-    const name = trigger.id.slice(0, TRIGGER_NAME_MAX_LENGTH);
-    await api.saveRecord(buildSaveChange('triggers', { ...trigger, name }), false);
+  if (store.state.queue.has(existingId)) {
+    // The other trigger's queued change may free the name, but may itself wait for this trigger, as
+    // when two triggers exchange names. A temporary name breaks that cycle.
+    await saveWithTemporaryName({ api, store }, trigger);
     return false;
   }
 
   let isMerged = false;
   await store.updateQueue(({ diary, queue }) => {
-    // A queued rename or deletion of the other trigger may free the name, and a trigger that this
-    // phone has not pulled yet cannot receive the keywords.
+    // A trigger that this phone has not pulled yet cannot receive the keywords.
     const canMerge = !queue.has(existingId) && buildTriggerIndex(diary.triggers).has(existingId);
     isMerged = canMerge && store.getRecord(trigger.id) === trigger;
     if (!isMerged) return [];
