@@ -9,7 +9,7 @@ import { setTestEnvironment } from './testEnvironment';
 import { createWebServer, exportWebBuild } from './webBuild';
 
 /** A database name of this run's own, on the PostgreSQL server that `DATABASE_URL` names. */
-function buildDatabaseUrl(): string {
+export function buildDatabaseUrl(): string {
   const url = new URL(process.env.DATABASE_URL ?? 'postgres://postgres@127.0.0.1:5432');
   url.pathname = `milktrail_e2e_${randomBytes(4).toString('hex')}`;
   return url.toString();

@@ -29,7 +29,7 @@ export class FaultyPhone extends TestPhone {
   requestFaults = [];
   writeCountUntilCrash = Infinity;
   hasCrashed = false;
-  activeRequestCount = 0;
+  activeRequests = new Set();
 
   /** Runs before each write of one key, so that a batch of writes is not atomic. */
   countWrite() {
@@ -75,13 +75,18 @@ export class FaultyPhone extends TestPhone {
         multiSet: guardBatch(this.storage.multiSet),
         multiRemove: guardBatch(this.storage.multiRemove),
       },
-      httpAdapter: (config) => this.sendRequest(platform.httpAdapter, config),
+      httpAdapter: (config) => {
+        const request = this.sendRequest(platform.httpAdapter, config).finally(() =>
+          this.activeRequests.delete(request),
+        );
+        this.activeRequests.add(request);
+        return request;
+      },
     };
   }
 
   async sendRequest(adapter, config) {
     if (this.hasCrashed) throw createNetworkError(config);
-    this.activeRequestCount += 1;
     try {
       // The two delays let the user's next actions run while the request is in flight.
       await flushPromises();
@@ -89,13 +94,12 @@ export class FaultyPhone extends TestPhone {
       return await handleFault(adapter, { ...config, signal: undefined });
     } finally {
       await flushPromises();
-      this.activeRequestCount -= 1;
     }
   }
 
   async waitUntilIdle() {
-    do await flushPromises();
-    while (this.activeRequestCount > 0);
+    do await Promise.allSettled(this.activeRequests).then(flushPromises);
+    while (this.activeRequests.size > 0);
   }
 
   /** Ends the process at once, and launches the app again. */

@@ -52,7 +52,7 @@ class Simulation {
 
   async waitUntilIdle() {
     do await Promise.all(this.phones.map((phone) => phone.waitUntilIdle()));
-    while (this.phones.some((phone) => phone.activeRequestCount > 0));
+    while (this.phones.some((phone) => phone.activeRequests.size > 0));
   }
 
   /** Relaunches the app after a crash, and signs in after a 401. */
