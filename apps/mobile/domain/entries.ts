@@ -1,4 +1,4 @@
-import { getStartOfDay, toTimestampRange, type DateRange } from './calendar';
+import { addDays, getStartOfDay, toTimestampRange, type DateRange } from './calendar';
 import { getRecordsInRange, getSortKey, type Diary } from './diary';
 import type { RecordByCollection, Timestamp } from './records';
 
@@ -28,19 +28,25 @@ export function toEntry<C extends EntryCollection>(
   return { collection, record, occurredAt };
 }
 
+/** The records of `collection` that start on the days of `range`, oldest first. */
+export function getRecordsOnDays<C extends EntryCollection>(
+  diary: Diary,
+  collection: C,
+  range: DateRange,
+): RecordByCollection[C][] {
+  const { start, end } =
+    collection === 'otherFactors'
+      ? { start: range.startDate, end: addDays(range.endDate, 1) }
+      : toTimestampRange(range);
+  return getRecordsInRange(diary, collection, start, end);
+}
+
 function getCollectionEntries<C extends EntryCollection>(
   diary: Diary,
   collection: C,
   range: DateRange,
 ): Entry<C>[] {
-  const { start, end } = toTimestampRange(range);
-  const records =
-    collection === 'otherFactors'
-      ? diary[collection]
-      : getRecordsInRange(diary, collection, start, end);
-  return records
-    .map((record) => toEntry(collection, record))
-    .filter(({ occurredAt }) => occurredAt >= start && occurredAt < end);
+  return getRecordsOnDays(diary, collection, range).map((record) => toEntry(collection, record));
 }
 
 export function compareEntriesNewestFirst(left: Entry, right: Entry): number {

@@ -13,6 +13,7 @@ interface DateInputProps {
   label: string;
   value: CalendarDate | null;
   onChange: (date: CalendarDate) => void;
+  placeholder?: string;
   minimumDate?: CalendarDate;
   formatDate?: (date: CalendarDate, now: Date) => string;
 }
@@ -22,6 +23,7 @@ export function DateInput({
   label,
   value,
   onChange,
+  placeholder = 'Choose a date',
   minimumDate,
   formatDate = formatDay,
 }: DateInputProps): ReactNode {
@@ -37,7 +39,7 @@ export function DateInput({
       <PickerButton
         label={label}
         glyph={Calendar}
-        text={value ? formatDate(value, now) : 'Choose a date'}
+        text={value ? formatDate(value, now) : placeholder}
         isPlaceholder={!value}
         onPress={() => setIsPickerOpen(true)}
       />

@@ -1,0 +1,111 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ENTRY_COLLECTIONS } from '@/domain/entries';
+import type { CalendarDate } from '@/domain/records';
+import { Chip } from '@/shared/components/Chip';
+import { ChipScroller } from '@/shared/components/ChipScroller';
+import { Icon } from '@/shared/components/Icon';
+import { IconButton } from '@/shared/components/IconButton';
+import { ENTRY_TYPES } from '@/shared/diary/entryTypes';
+import { formatShortDate } from '@/shared/format/dates';
+import { DateInput } from '@/shared/forms/DateInput';
+import { TextBox } from '@/shared/forms/TextBox';
+
+import type { HistoryFilter } from '../searchEntries';
+
+interface HistoryFiltersProps {
+  filter: HistoryFilter;
+  onChange: (update: Partial<HistoryFilter>) => void;
+}
+
+function DateRangeInputs({
+  filter: { startDate, endDate },
+  onChange,
+}: HistoryFiltersProps): ReactNode {
+  const selectStartDate = (date: CalendarDate): void =>
+    onChange({ startDate: date, endDate: endDate && endDate < date ? date : endDate });
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <DateInput
+        label="Start date"
+        placeholder="From"
+        value={startDate}
+        formatDate={(date) => `From ${formatShortDate(date)}`}
+        onChange={selectStartDate}
+      />
+      <DateInput
+        label="End date"
+        placeholder="To"
+        value={endDate}
+        minimumDate={startDate ?? undefined}
+        formatDate={(date) => `To ${formatShortDate(date)}`}
+        onChange={(date) => onChange({ endDate: date })}
+      />
+    </View>
+  );
+}
+
+export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): ReactNode {
+  const [areDatesVisible, setAreDatesVisible] = useState(false);
+
+  const toggleDates = (): void => {
+    setAreDatesVisible(!areDatesVisible);
+    onChange({ startDate: null, endDate: null });
+  };
+  const clearButton = filter.query !== '' && (
+    <View className="-mr-3">
+      <IconButton
+        glyph={X}
+        label="Clear search"
+        color="textMuted"
+        fill="none"
+        onPress={() => onChange({ query: '' })}
+      />
+    </View>
+  );
+
+  return (
+    <View className="gap-2.5 px-4 pb-2 pt-4">
+      <TextBox
+        label="Search"
+        placeholder="Food, brand or symptom"
+        returnKeyType="search"
+        autoCorrect={false}
+        value={filter.query}
+        onChangeText={(query) => onChange({ query })}
+        leading={<Icon glyph={Search} color="textMuted" />}
+        trailing={clearButton}
+      />
+      <ChipScroller>
+        <Chip
+          role="checkbox"
+          label="Dates"
+          glyph={Calendar}
+          trailingGlyph={areDatesVisible ? X : undefined}
+          isSelected={areDatesVisible}
+          onPress={toggleDates}
+        />
+        <Chip
+          role="radio"
+          label="All"
+          isSelected={filter.collection === null}
+          onPress={() => onChange({ collection: null })}
+        />
+        {ENTRY_COLLECTIONS.map((collection) => (
+          <Chip
+            key={collection}
+            role="radio"
+            label={ENTRY_TYPES[collection].label}
+            isSelected={filter.collection === collection}
+            onPress={() => onChange({ collection })}
+          />
+        ))}
+      </ChipScroller>
+      {areDatesVisible && <DateRangeInputs filter={filter} onChange={onChange} />}
+    </View>
+  );
+}

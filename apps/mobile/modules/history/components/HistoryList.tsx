@@ -1,0 +1,70 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import type { CalendarDate } from '@/domain/records';
+import { EntryRow } from '@/modules/timeline';
+import { AppText } from '@/shared/components/AppText';
+import { useTabBarLayout } from '@/shared/components/TabPage';
+import { formatDay } from '@/shared/format/dates';
+import { useNow } from '@/shared/hooks/useNow';
+
+import type { HistoryItem } from '../groupByDay';
+import type { HistoryFilter } from '../searchEntries';
+
+function DayHeading({ date }: { date: CalendarDate }): ReactNode {
+  const now = useNow();
+  return (
+    <AppText role="heading" variant="section" className="pb-2 pt-4">
+      {formatDay(date, now)}
+    </AppText>
+  );
+}
+
+function renderItem({ item }: { item: HistoryItem }): ReactElement {
+  if (typeof item === 'string') return <DayHeading date={item} />;
+  return (
+    <View className="border-t border-border">
+      <EntryRow entry={item} />
+    </View>
+  );
+}
+
+interface HistoryListProps {
+  items: HistoryItem[];
+  /** The list returns to its top when this changes. */
+  filter: HistoryFilter;
+  onEndReached: () => void;
+  emptyState: ReactElement;
+}
+
+export function HistoryList({
+  items,
+  filter,
+  onEndReached,
+  emptyState,
+}: HistoryListProps): ReactNode {
+  const listRef = useRef<FlashListRef<HistoryItem>>(null);
+  const { clearance } = useTabBarLayout();
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => (typeof item === 'string' ? item : item.record.id)}
+      getItemType={(item) => (typeof item === 'string' ? 'day' : item.collection)}
+      ListEmptyComponent={emptyState}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onScrollBeginDrag={Keyboard.dismiss}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: clearance }}
+    />
+  );
+}

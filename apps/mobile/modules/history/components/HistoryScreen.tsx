@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { openEditor } from '@/modules/timeline';
+import { Button } from '@/shared/components/Button';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { TabPage } from '@/shared/components/TabPage';
+
+import { useHistory } from '../hooks/useHistory';
+import { EMPTY_FILTER } from '../searchEntries';
+import { HistoryFilters } from './HistoryFilters';
+import { HistoryList } from './HistoryList';
+
+const PAGE_HEADER = { title: 'History', overline: 'Everything you’ve logged' };
+
+export function HistoryScreen(): ReactNode {
+  const { filter, updateFilter, items, loadMore, isDiaryEmpty } = useHistory();
+
+  if (isDiaryEmpty) {
+    return (
+      <TabPage {...PAGE_HEADER}>
+        <EmptyState
+          pose="asleep"
+          title="Your diary starts here"
+          message="Every entry will be kept here, day by day."
+        >
+          <Button label="Log a meal" onPress={() => openEditor('meals')} />
+        </EmptyState>
+      </TabPage>
+    );
+  }
+
+  const noMatchState = (
+    <View className="pt-4">
+      <EmptyState
+        size="small"
+        pose="search"
+        title="No entries match"
+        message="Try another word or wider dates."
+      >
+        <Button
+          label="Show everything"
+          variant="secondary"
+          onPress={() => updateFilter(EMPTY_FILTER)}
+        />
+      </EmptyState>
+    </View>
+  );
+  return (
+    <TabPage {...PAGE_HEADER} isScrollable={false}>
+      <HistoryFilters filter={filter} onChange={updateFilter} />
+      <HistoryList
+        items={items}
+        filter={filter}
+        onEndReached={loadMore}
+        emptyState={noMatchState}
+      />
+    </TabPage>
+  );
+}
