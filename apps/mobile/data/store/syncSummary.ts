@@ -32,7 +32,11 @@ export function getSyncState(item: QueueItem | undefined): SyncState {
 
 export function summarizeQueue(queue: Queue): QueueSummary {
   const failedChanges: FailedChange[] = [];
+  let unsyncedCount = 0;
   queue.forEach(({ change, failure }, id) => {
+    // The user did not enter a badge, so it is not one of her unsynced entries.
+    if (change.collection === 'badges') return;
+    unsyncedCount += 1;
     if (!failure) return;
     failedChanges.push({
       ...failure,
@@ -43,8 +47,8 @@ export function summarizeQueue(queue: Queue): QueueSummary {
     });
   });
   return {
-    pendingCount: queue.size - failedChanges.length,
+    pendingCount: unsyncedCount - failedChanges.length,
     failedChanges,
-    unsyncedCount: queue.size,
+    unsyncedCount,
   };
 }

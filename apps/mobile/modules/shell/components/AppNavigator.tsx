@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { BadgeCelebration } from '@/modules/badges';
 import { ENTRY_TYPES } from '@/shared/diary/entryTypes';
 
 const EDITOR_PATHS = [
@@ -14,12 +15,15 @@ const EDITOR_PATHS = [
 // Editors are cards that slide up, not native modals: iOS draws a modal above the toast.
 export function AppNavigator(): ReactNode {
   return (
-    <Stack
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        animation: EDITOR_PATHS.includes(`/${route.name}`) ? 'slide_from_bottom' : 'default',
-        animationDuration: 250,
-      })}
-    />
+    <>
+      <Stack
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          animation: EDITOR_PATHS.includes(`/${route.name}`) ? 'slide_from_bottom' : 'default',
+          animationDuration: 250,
+        })}
+      />
+      <BadgeCelebration />
+    </>
   );
 }

@@ -1,0 +1,49 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useCollection } from '@/data';
+import { AppText } from '@/shared/components/AppText';
+import { MascotDisc } from '@/shared/components/Mascot';
+
+import { BADGE_TYPES } from '../badgeTypes';
+import { useBadgeAwards } from '../hooks/useBadgeAwards';
+
+const CELEBRATION_DURATION_MS = 3500;
+
+/** Awards badges, and shows each new one for a moment. Touches pass through it. */
+export function BadgeCelebration(): ReactNode {
+  useBadgeAwards();
+  const { top } = useSafeAreaInsets();
+  const badges = useCollection('badges');
+  const [shownCodes, setShownCodes] = useState(() => badges.map(({ code }) => code));
+  const newCode = badges.find(({ code }) => !shownCodes.includes(code))?.code;
+
+  useEffect(() => {
+    if (!newCode) return;
+    AccessibilityInfo.announceForAccessibility(`Badge earned: ${BADGE_TYPES[newCode].name}`);
+    const timeout = setTimeout(
+      () => setShownCodes((codes) => [...codes, newCode]),
+      CELEBRATION_DURATION_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [newCode]);
+
+  if (!newCode) return null;
+  return (
+    <Animated.View
+      key={newCode}
+      entering={FadeInUp}
+      pointerEvents="none"
+      style={{ position: 'absolute', top: top + 6, left: 14, right: 14 }}
+    >
+      <View className="flex-row items-center gap-3 rounded-card border border-border bg-surface p-2 pr-4">
+        <MascotDisc pose="celebrating" size={48} />
+        <AppText variant="label" className="flex-1">
+          Badge earned: {BADGE_TYPES[newCode].name}
+        </AppText>
+      </View>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,2 @@
+export { BadgeCelebration } from './components/BadgeCelebration';
+export { BadgesScreen } from './components/BadgesScreen';
