@@ -14,6 +14,8 @@ interface EditorScreenProps {
   editor: Editor;
   title: string;
   saveLabel: string;
+  /** Holds the save button while a field is still producing its value. */
+  isBusy?: boolean;
   /** Replaces the immediate delete, for records that ask first. Null hides the delete button. */
   onDelete?: (() => void) | null;
   children: ReactNode;
@@ -23,6 +25,7 @@ export function EditorScreen({
   editor,
   title,
   saveLabel,
+  isBusy,
   onDelete = () => editor.remove(),
   children,
 }: EditorScreenProps): ReactNode {
@@ -43,7 +46,7 @@ export function EditorScreen({
           Not saved yet. Check the note in red above.
         </AppText>
       )}
-      <Button label={saveLabel} onPress={editor.save} />
+      <Button label={saveLabel} isLoading={isBusy} onPress={editor.save} />
     </>
   );
   return (

@@ -11,7 +11,7 @@ export function EmergencySignsScreen(): ReactNode {
     <StackPage title="Emergency care">
       <EmptyState
         size="small"
-        pose="worried"
+        pose="caring"
         title="Get help right away for any of these"
         message="Call your local emergency number or go to the emergency room."
       />

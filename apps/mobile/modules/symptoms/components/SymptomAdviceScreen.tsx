@@ -24,7 +24,7 @@ export function SymptomAdviceScreen(): ReactNode {
       <Card variant="filled" className="px-0">
         <EmptyState
           size="small"
-          pose="worried"
+          pose="caring"
           title={`Contact ${babyName}’s clinician today`}
           message={`${finding} has many causes, and a clinician should hear about it the same day.`}
         />

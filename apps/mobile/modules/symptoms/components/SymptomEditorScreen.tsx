@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { BabyField } from '@/modules/babies';
 import { EditorScreen } from '@/modules/editor';
+import { PhotosField } from '@/modules/photos';
 import { Notice } from '@/shared/components/Notice';
 import { TimeField } from '@/shared/forms/TimeField';
 
@@ -13,17 +14,19 @@ import { SeverityField } from './SeverityField';
 import { SymptomTypeField } from './SymptomTypeField';
 
 export function SymptomEditorScreen(): ReactNode {
-  const { editor, control, customTypes, saveLabel } = useSymptomEditor();
+  const { editor, control, customTypes, attachments, saveLabel } = useSymptomEditor();
   return (
     <EditorScreen
       editor={editor}
       title={editor.isNew ? 'Log a symptom' : 'Edit symptom'}
       saveLabel={saveLabel}
+      isBusy={attachments.isAdding}
     >
       <BabyField control={control} name="babyId" />
       <SymptomTypeField control={control} customTypes={customTypes} />
       <SeverityField control={control} />
       <TimeField control={control} name="startedAt" />
+      <PhotosField attachments={attachments} />
       <OptionalFields control={control} />
       <Notice
         tone="slate"

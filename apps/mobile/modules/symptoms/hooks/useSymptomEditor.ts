@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { useForm, useWatch, type Control } from 'react-hook-form';
+import { useController, useForm, useWatch, type Control } from 'react-hook-form';
 
 import { useCollection } from '@/data';
 import { getCustomSymptomTypes, needsClinicianAdvice, resolveSymptomType } from '@/domain/symptoms';
 import { useBabySaveLabel, useSelectedBaby } from '@/modules/babies';
 import { useEditedRecord, useEditor, type Editor } from '@/modules/editor';
+import { usePhotoAttachments, type PhotoAttachments } from '@/modules/photos';
 import { useServices } from '@/services/ServicesContext';
 import { closeScreen } from '@/shared/navigation';
 
@@ -23,6 +24,7 @@ interface SymptomEditor {
   editor: Editor;
   control: SymptomControl;
   customTypes: string[];
+  attachments: PhotoAttachments;
   saveLabel: string;
 }
 
@@ -61,6 +63,8 @@ export function useSymptomEditor(): SymptomEditor {
     },
   });
 
+  const { field: photosField } = useController({ control: form.control, name: 'photoIds' });
+  const attachments = usePhotoAttachments(photosField.value, photosField.onChange);
   const saveLabel = useBabySaveLabel(useWatch({ control: form.control, name: 'babyId' }));
-  return { editor, control: form.control, customTypes, saveLabel };
+  return { editor, control: form.control, customTypes, attachments, saveLabel };
 }

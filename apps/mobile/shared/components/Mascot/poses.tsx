@@ -79,11 +79,17 @@ export const POSES = {
       <Path d="M178 52L210 97" stroke={accent} />
     </>
   ),
+  caring: (
+    <>
+      {openEyes}
+      <Path d="M111 171Q120 178 129 171" stroke={ink} />
+      <Path d="M201 84C186 74 190 60 201 67C212 60 216 74 201 84Z" fill={mouth} />
+    </>
+  ),
   worried: (
     <>
       {openEyes}
       <Path d="M85 135L102 129M155 135L138 129M111 176Q120 170 129 176" stroke={ink} />
-      <Path d="M201 84C186 74 190 60 201 67C212 60 216 74 201 84Z" fill={mouth} />
     </>
   ),
 } satisfies Record<string, ReactNode>;

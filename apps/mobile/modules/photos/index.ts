@@ -1,0 +1,2 @@
+export { PhotosField } from './components/PhotosField';
+export { usePhotoAttachments, type PhotoAttachments } from './hooks/usePhotoAttachments';
