@@ -1,7 +1,11 @@
 import { z } from 'zod';
 
-import { buildEmptyDraft, buildSavedDraft, resolveFoods } from '@/domain/foodDrafts';
-import type { FoodDraft } from '@/domain/foodDrafts';
+import {
+  buildEmptyDraft,
+  buildSavedDraft,
+  resolveFoods,
+  type FoodDraft,
+} from '@/domain/foodDrafts';
 import { SOLIDS_AMOUNT_MAX_LENGTH } from '@/domain/limits';
 import type { CustomTrigger, SolidFeed, Timestamp } from '@/domain/records';
 import { foodDraftsSchema, validateFoodNames } from '@/modules/meals';

@@ -18,10 +18,10 @@ interface FoodCardProps {
 
 export function FoodCard({ index, suggestionSource, onRemove }: FoodCardProps): ReactNode {
   return (
-    <Card role="group" aria-label={`Food ${index + 1}`} className="gap-2 pb-1.5">
+    <Card role="group" aria-label={`Food ${index + 1}`} className="gap-2 overflow-hidden p-3 pb-1">
       <FoodInputs index={index} suggestionSource={suggestionSource} />
       <FoodTags index={index} />
-      <View className="-mr-2 flex-row items-center justify-between">
+      <View className="flex-row items-center justify-between">
         {onRemove && (
           <IconButton
             glyph={Trash2}

@@ -55,6 +55,7 @@ export function FoodInputs({ index, suggestionSource }: FoodInputsProps): ReactN
             ref={nameRef}
             label="Food name"
             placeholder={inheritedName || 'Food'}
+            numberOfLines={1}
             returnKeyType="done"
             value={name}
             onChangeText={typeName}

@@ -23,6 +23,7 @@ export function MealNameField({ label, isNew }: MealNameFieldProps): ReactNode {
         name="name"
         label={label}
         placeholder={foodNames || 'What did you eat?'}
+        numberOfLines={1}
         returnKeyType="done"
       />
       {isNew && <MealSuggestions foodNames={foodNames} />}

@@ -4,8 +4,12 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { useDiary } from '@/data';
-import { buildCopiedDraft, buildMealDraft, joinFoodNames } from '@/domain/foodDrafts';
-import type { MealDraft } from '@/domain/foodDrafts';
+import {
+  buildCopiedDraft,
+  buildMealDraft,
+  joinFoodNames,
+  type MealDraft,
+} from '@/domain/foodDrafts';
 import { getRecentMeals, suggestMeals } from '@/domain/foodSuggestions';
 import { useUsableTriggers } from '@/modules/triggers';
 import { Chip } from '@/shared/components/Chip';
