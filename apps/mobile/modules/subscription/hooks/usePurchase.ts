@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { ApiError, useAppData, useSession } from '@/data';
 import { useServices } from '@/services/ServicesContext';
+import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
 
 type PurchaseAction = 'purchase' | 'restore' | 'retry';
 
@@ -23,8 +24,6 @@ export function usePurchase(): Purchase {
   const { pendingReceipt } = useSession();
   const [runningAction, setRunningAction] = useState<PurchaseAction | null>(null);
   const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
-  // State updates too late to stop a double tap from starting two purchases.
-  const isRunningRef = useRef(false);
 
   const verifyReceipt = async (receipt: string): Promise<PurchaseOutcome> => {
     try {
@@ -46,20 +45,17 @@ export function usePurchase(): Purchase {
     }
   };
 
-  const runAction = async (action: PurchaseAction): Promise<void> => {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
+  const { run } = useAsyncAction(async (action: PurchaseAction) => {
     setRunningAction(action);
     setOutcome(null);
     setOutcome(await resolveOutcome(action));
     setRunningAction(null);
-    isRunningRef.current = false;
-  };
+  });
 
   return {
     runningAction,
     outcome,
     hasPendingReceipt: pendingReceipt !== null,
-    runAction: (action) => void runAction(action),
+    runAction: (action) => void run(action),
   };
 }

@@ -10,6 +10,7 @@ import type { CustomTrigger } from '@/domain/records';
 import type { TriggerFields, TriggerFormValues } from '../triggerSchema';
 
 const SEARCH_DEBOUNCE_MS = 200;
+const SEARCH_SLICE_MS = 4;
 const UNSAVED_TRIGGER_ID = 'unsaved';
 
 export type TriggerForm = UseFormReturn<TriggerFormValues, unknown, TriggerFields>;
@@ -29,7 +30,9 @@ function useBackTagGroups(form: TriggerForm, triggerId: string): BackTagGroup[] 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     const runSlice = (search: Generator<void, BackTagGroup[]>): void => {
-      const result = search.next();
+      const deadlineMs = performance.now() + SEARCH_SLICE_MS;
+      let result = search.next();
+      while (!result.done && performance.now() < deadlineMs) result = search.next();
       if (result.done) setGroups(result.value);
       else timer = setTimeout(() => runSlice(search));
     };
