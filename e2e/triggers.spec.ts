@@ -34,7 +34,7 @@ test('creating Oats offline shows the signal of past porridges, then syncs', asy
   phone,
 }) => {
   const account = await phone.openApp({ route: '/insights', records: buildOatPorridgeRecords() });
-  const newTriggerButton = page.getByRole('button', { name: /New trigger|Add your own/ });
+  const newTriggerButton = page.getByRole('button', { name: /^Suspect another food/ });
   await expect(newTriggerButton).toBeVisible();
   await phone.goOffline();
   await newTriggerButton.click();
