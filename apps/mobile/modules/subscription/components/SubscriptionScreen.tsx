@@ -19,9 +19,9 @@ import { PRO_FEATURES } from '../proFeatures';
 import { PurchaseActions } from './PurchaseActions';
 
 const FOOTNOTES: Record<Plan, string> = {
-  trial: 'The trial needs no card and never turns into a paid plan by itself.',
-  free: 'Pro is billed by your app store, where you can cancel at any time.',
-  pro: 'Change or cancel Pro in your app store’s subscription settings.',
+  trial: 'The trial never turns into a paid plan by itself.',
+  free: 'Pro is billed by your app store. Cancel any time.',
+  pro: 'Change or cancel Pro in your app store.',
 };
 
 export function SubscriptionScreen(): ReactNode {

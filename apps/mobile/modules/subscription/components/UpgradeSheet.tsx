@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
@@ -12,6 +12,9 @@ import { usePlan } from '../hooks/usePlan';
 import { PRO_FEATURES, type ProFeature } from '../proFeatures';
 import { PurchaseActions } from './PurchaseActions';
 
+/** In a shorter window, the feature list would push the purchase button out of view. */
+const FEATURE_LIST_MIN_WINDOW_HEIGHT = 660;
+
 interface UpgradeSheetProps {
   feature: ProFeature;
   onClose: () => void;
@@ -20,6 +23,7 @@ interface UpgradeSheetProps {
 /** Sells Pro in place, so that a form under the sheet is kept. */
 export function UpgradeSheet({ feature, onClose }: UpgradeSheetProps): ReactNode {
   const plan = usePlan();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <Sheet onClose={onClose}>
       {plan === 'pro' ? (
@@ -35,16 +39,18 @@ export function UpgradeSheet({ feature, onClose }: UpgradeSheetProps): ReactNode
       ) : (
         <>
           <EmptyState size="small" {...PRO_FEATURES[feature].upgradePrompt} />
-          <Card variant="filled" className="gap-2">
-            {Object.values(PRO_FEATURES).map(({ name, glyph, tone }) => (
-              <View key={name} className="flex-row items-center gap-3">
-                <IconTile glyph={glyph} tone={tone} size={32} />
-                <AppText variant="control" className="flex-1">
-                  {name}
-                </AppText>
-              </View>
-            ))}
-          </Card>
+          {height / fontScale >= FEATURE_LIST_MIN_WINDOW_HEIGHT && (
+            <Card variant="filled" className="gap-2">
+              {Object.values(PRO_FEATURES).map(({ name, glyph, tone }) => (
+                <View key={name} className="flex-row items-center gap-3">
+                  <IconTile glyph={glyph} tone={tone} size={32} />
+                  <AppText variant="control" className="flex-1">
+                    {name}
+                  </AppText>
+                </View>
+              ))}
+            </Card>
+          )}
           <PurchaseActions>
             <Button label="Not now" variant="text" size="small" onPress={onClose} />
           </PurchaseActions>

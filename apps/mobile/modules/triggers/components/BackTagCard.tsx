@@ -43,7 +43,7 @@ export function BackTagCard({ groups, selectedGroups, toggleGroups }: BackTaggin
     return (
       <Card variant="filled" className="gap-0.5">
         <AppText variant="section">No past foods to tag</AppText>
-        <AppText variant="secondary">Add a keyword to find foods logged under other names.</AppText>
+        <AppText variant="secondary">A keyword finds foods under other names.</AppText>
       </Card>
     );
   }
@@ -56,7 +56,7 @@ export function BackTagCard({ groups, selectedGroups, toggleGroups }: BackTaggin
         <AppText role="heading" variant="section">
           Found in {formatCount(countGroupFoods(groups), 'past food')}
         </AppText>
-        <AppText variant="secondary">Tag them now and they count in Insights right away.</AppText>
+        <AppText variant="secondary">Tag them now and they count right away.</AppText>
       </View>
       {groups.slice(0, rowCount).map((group) => (
         <BackTagRow

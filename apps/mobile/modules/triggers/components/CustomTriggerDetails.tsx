@@ -44,7 +44,7 @@ export function CustomTriggerDetails({ trigger }: CustomTriggerDetailsProps): Re
       <KeywordList
         title="Keywords"
         description="The name counts as one too."
-        keywords={[trigger.name.toLowerCase(), ...trigger.keywords]}
+        keywords={[...new Set([trigger.name.toLowerCase(), ...trigger.keywords])]}
       />
       <TriggerActionList trigger={trigger} useCount={usage.useCounts.get(trigger.id) ?? 0} />
     </StackPage>

@@ -21,18 +21,22 @@ export function KeywordInput({ form }: KeywordInputProps): ReactNode {
     fieldState,
   } = useController({ control: form.control, name: 'keywordText' });
 
+  const updateText = (text: string): void => {
+    if (fieldState.invalid) form.clearErrors('keywordText');
+    onChange(text);
+  };
+
   const commitText = (text: string): void => {
     const { keywords, rejectedText, error } = addKeywords(form.getValues('keywords'), text);
     form.setValue('keywords', keywords, { shouldDirty: true });
-    onChange(rejectedText);
+    updateText(rejectedText);
     if (error) form.setError('keywordText', { message: error.message });
-    else form.clearErrors('keywordText');
   };
 
   const handleChangeText = (text: string): void => {
     // Rejected items stay in the field with their commas; deleting from them must not commit.
     if (text.length > value.length && COMMIT_PATTERN.test(text)) commitText(text);
-    else onChange(text);
+    else updateText(text);
   };
 
   // Multiline, because a single-line input drops the line breaks of a pasted list.

@@ -19,7 +19,8 @@ export function KeywordsField({ form }: KeywordsFieldProps): ReactNode {
   return (
     <Section
       title="Keywords"
-      description="We look for these and the name in your foods and on labels."
+      annotation="the name counts too"
+      description="We look for these in food names and on labels."
     >
       <ChipGroup>
         {field.value.map((keyword) => (

@@ -60,7 +60,7 @@ export function NameField({ form, triggerId, getDuplicateOffer }: NameFieldProps
           tone={fieldState.invalid ? 'rose' : 'amber'}
           glyph={Info}
           title={describeDuplicate(existingTrigger)}
-          message="Keep to that one, or choose another name."
+          message="Use that one, or pick another name."
         >
           <Button label={offer.label} variant="secondary" size="small" onPress={offer.accept} />
         </Notice>

@@ -41,7 +41,7 @@ export function UsableTriggersSheet({ onClose }: UsableTriggersSheetProps): Reac
   return (
     <Sheet title={`Choose ${FREE_CUSTOM_TRIGGERS_MAX_COUNT} to keep using`} onClose={onClose}>
       <AppText color="textMuted" className="-mt-2 text-center">
-        You can swap at any time. Nothing is lost.
+        You can swap at any time.
       </AppText>
       <RowGroup>
         {customTriggers
