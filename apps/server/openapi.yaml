@@ -267,9 +267,6 @@ paths:
             schema:
               $ref: '#/components/schemas/LinkCodeRequest'
         required: true
-      security:
-      - sessionToken: []
-      - {}
       responses:
         '200':
           content:

@@ -18,14 +18,13 @@ class SessionTokenAuthentication(BaseAuthentication):
         return "Bearer"
 
 
-class OptionalSessionTokenAuthentication(SessionTokenAuthentication):
-    """Treats a request with a revoked or expired token as anonymous."""
-
-    def authenticate(self, request: Request) -> tuple[User, Session] | None:
-        try:
-            return super().authenticate(request)
-        except AuthenticationFailed:
-            return None
+def find_session(request: Request) -> Session | None:
+    """Return the session of a request to a public view, if it carries a valid token."""
+    try:
+        credentials = SessionTokenAuthentication().authenticate(request)
+    except AuthenticationFailed:
+        return None
+    return credentials[1] if credentials else None
 
 
 def get_session(request: Request) -> Session:

@@ -1,7 +1,6 @@
 import hashlib
 import uuid
 from datetime import datetime, timedelta
-from typing import ClassVar
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.db import models
@@ -32,7 +31,7 @@ class User(AbstractBaseUser):
     # The version of the latest diary change. It advances only under this row's lock.
     sync_cursor = models.BigIntegerField(default=0)
 
-    objects: ClassVar[BaseUserManager["User"]] = BaseUserManager()
+    objects = BaseUserManager["User"]()
 
     USERNAME_FIELD = "email"
 

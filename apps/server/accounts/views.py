@@ -11,7 +11,7 @@ from rest_framework.throttling import ScopedRateThrottle
 from rest_framework.views import APIView
 
 from accounts import services
-from accounts.authentication import OptionalSessionTokenAuthentication, get_session, get_user
+from accounts.authentication import find_session, get_session, get_user
 from accounts.links import LINK_LIFETIME_MINUTES, sign_in_with_link
 from accounts.models import Session
 from accounts.serializers import (
@@ -70,22 +70,16 @@ class LinkView(PublicView):
         return Response(status=204)
 
 
-class VerifyView(APIView):
-    authentication_classes = (OptionalSessionTokenAuthentication,)
-    permission_classes = ()
+class VerifyView(PublicView):
     throttle_classes = (ScopedRateThrottle,)
     throttle_scope = "verify"
 
-    @extend_schema(
-        request=LinkCodeSerializer,
-        responses=describe_responses(SessionSerializer),
-        auth=[{"sessionToken": []}, {}],
-    )
+    @extend_schema(request=LinkCodeSerializer, responses=describe_responses(SessionSerializer))
     def post(self, request: Request) -> Response:
         """Sign in with a link's code. With the same user's token, only confirm the address."""
         session = sign_in_with_link(
             code=LinkCodeSerializer.parse_data(request.data)["code"],
-            current_session=request.auth if isinstance(request.auth, Session) else None,
+            current_session=find_session(request),
         )
         return build_session_response(session)
 

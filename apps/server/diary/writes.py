@@ -6,6 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import Q
 
 from accounts.locks import lock_user
 from accounts.models import User
@@ -97,7 +98,7 @@ def _get_photo_ids(owner: User, record_type: RecordType, record_id: UUID) -> set
 def _delete_records_of_baby(owner: User, baby_id: UUID) -> None:
     old_photo_ids = collect_photo_ids(Symptom.objects.filter(user=owner, baby_id=baby_id))
     for record_type in BABY_RECORD_TYPES:
-        records = record_type.get_records(owner).filter(baby_id=baby_id)
+        records = record_type.get_records(owner).filter(Q(baby_id=baby_id))
         _replace_with_tombstones(owner, record_type, list(records.values_list("id", flat=True)))
     delete_unlisted_photos(user=owner, photo_ids=old_photo_ids)
 
