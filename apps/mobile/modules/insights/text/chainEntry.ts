@@ -5,7 +5,7 @@ import { formatVolume, type VolumeUnit } from '@/domain/volume';
 import { getSeverityLabel, getSymptomLabel, NURSING_SIDE_LABELS } from '@/shared/diary/labels';
 import { formatDuration, formatList } from '@/shared/format/quantities';
 
-import { formatFoodNames } from './phrases';
+import { formatFoodNames, formatInlineName } from './phrases';
 
 interface ChainEntryText {
   action: string;
@@ -19,12 +19,15 @@ interface ChainContext {
   volumeUnit: VolumeUnit;
 }
 
-/** "Soy in Tofu (Nasoya) and Edamame" */
-function describeTaggedFoods(foods: readonly FoodItem[], trigger: Trigger): string {
+/** "Soy in Tofu (Nasoya) and Edamame", unless that would only repeat the entry's `title`. */
+function describeTaggedFoods(foods: readonly FoodItem[], trigger: Trigger, title: string): string {
   const names = foods
     .filter((food) => food.triggerIds.includes(trigger.id))
     .map(({ name, brand }) => (brand ? `${name} (${brand})` : name));
-  return `${trigger.name} in ${formatList(names)}`;
+  const nameList = formatList(names);
+  return nameList === title
+    ? `Tagged ${formatInlineName(trigger.name)}`
+    : `${trigger.name} in ${nameList}`;
 }
 
 function describeSymptom({ severity, durationMin, note }: Symptom): string {
@@ -42,7 +45,7 @@ export function describeChainEntry(
       return {
         action: 'You ate',
         title: record.name,
-        detail: describeTaggedFoods(record.foods, trigger),
+        detail: describeTaggedFoods(record.foods, trigger, record.name),
       };
     case 'milkBatches':
       return { action: 'You pumped', title: formatVolume(record.volumeMl, volumeUnit) };
@@ -57,10 +60,11 @@ export function describeChainEntry(
         title: `${NURSING_SIDE_LABELS[record.side]} · ${formatDuration(record.minutes)}`,
       };
     case 'solidFeeds': {
-      const taggedFoods = describeTaggedFoods(record.foods, trigger);
+      const title = formatFoodNames(record.foods);
+      const taggedFoods = describeTaggedFoods(record.foods, trigger, title);
       return {
         action: `${babyName} ate`,
-        title: formatFoodNames(record.foods),
+        title,
         detail: record.amount ? `${taggedFoods} · ${record.amount}` : taggedFoods,
       };
     }

@@ -39,7 +39,7 @@ export function formatTimeBetween(start: Timestamp, end: Timestamp): string {
 
   // A pump time edited on another phone can follow its bottle.
   const direction = end < start ? 'earlier' : 'later';
-  if (minutes < 2 * MINUTES_PER_DAY) return `${formatDuration(minutes)} ${direction}`;
+  if (minutes <= 3 * MINUTES_PER_DAY) return `${formatDuration(minutes)} ${direction}`;
   const days = formatCount(Math.floor(minutes / MINUTES_PER_DAY), 'day');
   const hours = Math.floor((minutes % MINUTES_PER_DAY) / 60);
   return hours === 0 ? `${days} ${direction}` : `${days} ${hours} h ${direction}`;

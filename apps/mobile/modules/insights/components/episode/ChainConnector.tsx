@@ -31,9 +31,7 @@ export function ChainConnector({ source, target }: ChainConnectorProps): ReactNo
         <AppText variant="control" color="textMuted">
           {formatTimeBetween(source.occurredAt, target.occurredAt)}
         </AppText>
-        {isFeedMissing && (
-          <AppText variant="secondary">While nursing. No feed time to show.</AppText>
-        )}
+        {isFeedMissing && <AppText variant="secondary">No nursing logged for this meal</AppText>}
       </View>
     </View>
   );

@@ -28,14 +28,14 @@ export function ReactionWindowCard({ episode }: ReactionWindowCardProps): ReactN
   return (
     <TitledCard title="Why it’s linked">
       <View aria-hidden className="gap-1">
-        <View className="mx-2.5 h-5 justify-center">
+        <View className="mx-2.5 h-7 justify-center">
           <View className="h-0.5 bg-border" />
           <View
-            className="absolute right-0 h-2.5 rounded-full bg-roseSoft"
+            className="absolute right-0 h-4 rounded bg-roseSoft"
             style={{ left: toPercent(reactionWindow.startHours) }}
           />
           <View
-            className="absolute -ml-2.5 h-5 w-5 rounded-full border-[3px] border-surface bg-rose"
+            className="absolute -ml-0.5 h-7 w-1 rounded-full bg-rose"
             style={{ left: toPercent(episode.reactionHours) }}
           />
         </View>

@@ -34,8 +34,8 @@ export function InsightsScreen(): ReactNode {
         <SymptomFilter types={symptomTypes} selectedType={symptomType} onSelect={setSymptomType} />
       )}
       {hasStats ? <TriggerList analysis={analysis} /> : <EmptyInsights analysis={analysis} />}
-      {(hasStats || loggedDayCount > 0) && <NewTriggerRow />}
       <CoverageNotes analysis={analysis} />
+      {(hasStats || loggedDayCount > 0) && <NewTriggerRow />}
       {hasStats && <Disclaimer />}
     </TabPage>
   );
