@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { buildDiary } from '@/testing/factories';
 import { createFakeApi, EMAIL } from '@/testing/fakeApi';
@@ -48,6 +49,15 @@ describe('opening a link while signed out', () => {
 
     expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
     expect(app.api.getRequests('POST /auth/verify')).toHaveLength(1);
+  });
+
+  it('leaves no sign-in screen behind when the app is already running', async () => {
+    const app = await requestLink();
+
+    await act(async () => router.navigate(`/auth/verify?code=${app.api.mailedLinks[0].code}`));
+
+    expect(await screen.findByText('What’s your baby’s name?')).toBeOnTheScreen();
+    expect(router.canGoBack()).toBe(false);
   });
 
   it('opens onboarding for an unknown address', async () => {
@@ -107,6 +117,18 @@ describe('opening a link while signed in', () => {
 
     expect(screen.getByText('That link was for another account')).toBeOnTheScreen();
     expect(screen.getByText(/signed in as bea@example\.com/)).toBeOnTheScreen();
+  });
+
+  it('returns to the onboarding step that it interrupted', async () => {
+    await renderApp({ api: createApiWithLink(), records: { babies: [] } });
+    fireEvent.changeText(screen.getByLabelText('Baby’s name'), 'Zoë');
+    await pressByRole('button', 'Continue');
+    await act(async () => router.navigate(LINK_ROUTE));
+    await screen.findByText('Email confirmed');
+
+    await pressByRole('button', 'Continue');
+
+    expect(screen.getByText('When was Zoë born?')).toBeOnTheScreen();
   });
 
   it('keeps the session after a refusal', async () => {

@@ -5,11 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ApiError, useAppData, useSession } from '@/data';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
-import { formatActionError } from '@/shared/format/errors';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
 import { useColors } from '@/shared/theme/ThemeScope';
 
 import { SignOutSheet } from './SignOutSheet';
+
+const STORAGE_ERROR_MESSAGE =
+  'This phone’s storage didn’t respond. If it’s full, free up some space, then try again.';
 
 /** Shown until the first pull ends, which decides between onboarding and Today. */
 export function RestoringScreen(): ReactNode {
@@ -26,7 +28,9 @@ export function RestoringScreen(): ReactNode {
           <EmptyState
             pose={restoreError instanceof ApiError ? 'offline' : 'worried'}
             title="Couldn’t load your diary"
-            message={formatActionError(restoreError)}
+            message={
+              restoreError instanceof ApiError ? restoreError.message : STORAGE_ERROR_MESSAGE
+            }
           >
             <Button
               label="Try again"

@@ -25,6 +25,9 @@ const SIGN_OUT_NOTICES: Record<SignOutReason, { title: string; message: string }
   },
 };
 
+const SIGN_UP_ACTION = { label: 'Create account', onPress: () => router.navigate('/sign-up') };
+const SIGN_IN_ACTION = { label: 'Sign in', onPress: () => router.navigate('/sign-in') };
+
 export function WelcomeScreen(): ReactNode {
   const { signOutReason } = useSession();
   const { top, bottom } = useSafeAreaInsets();
@@ -32,7 +35,10 @@ export function WelcomeScreen(): ReactNode {
   const colors = useColors();
   // The night palette's primary is a light green, too bright for half a screen.
   const backgroundColor = useThemeName() === 'dark' ? colors.primarySoft : colors.primary;
-  const isReturning = signOutReason === 'sessionExpired';
+  const [primaryAction, secondaryAction] =
+    signOutReason === 'sessionExpired'
+      ? [SIGN_IN_ACTION, SIGN_UP_ACTION]
+      : [SIGN_UP_ACTION, SIGN_IN_ACTION];
   return (
     <ScrollView
       bounces={false}
@@ -50,7 +56,12 @@ export function WelcomeScreen(): ReactNode {
           <AppText variant="label" color="primary">
             Milktrail
           </AppText>
-          <AppText role="heading" variant="title" maxFontSizeMultiplier={1.2}>
+          <AppText
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={1.2}
+            style={{ letterSpacing: -0.6 }}
+          >
             See how your meals and your baby’s days connect
           </AppText>
           {!signOutReason && (
@@ -63,16 +74,8 @@ export function WelcomeScreen(): ReactNode {
           <Notice role="alert" tone="blue" glyph={Info} {...SIGN_OUT_NOTICES[signOutReason]} />
         )}
         <View className="gap-2.5">
-          <Button
-            label="Create account"
-            variant={isReturning ? 'secondary' : 'primary'}
-            onPress={() => router.navigate('/sign-up')}
-          />
-          <Button
-            label="Sign in"
-            variant={isReturning ? 'primary' : 'secondary'}
-            onPress={() => router.navigate('/sign-in')}
-          />
+          <Button {...primaryAction} />
+          <Button {...secondaryAction} variant="secondary" />
         </View>
       </View>
     </ScrollView>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { MascotDisc, type MascotPose } from '@/shared/components/Mascot';
 import { PageHeading } from '@/shared/components/PageHeading';
@@ -12,6 +12,9 @@ import { FieldError } from '@/shared/forms/FieldError';
 import { TextField } from '@/shared/forms/TextField';
 
 import type { OnboardingControl } from '../hooks/useOnboarding';
+
+/** On a shorter screen, the footer would cut the illustration off. */
+const ILLUSTRATION_MIN_WINDOW_HEIGHT = 720;
 
 interface StepProps {
   control: OnboardingControl;
@@ -26,6 +29,8 @@ interface StepIllustrationProps {
 }
 
 function StepIllustration({ pose }: StepIllustrationProps): ReactNode {
+  const { height } = useWindowDimensions();
+  if (height < ILLUSTRATION_MIN_WINDOW_HEIGHT) return null;
   return (
     <View className="grow items-center justify-center">
       <MascotDisc pose={pose} size={168} />

@@ -22,12 +22,12 @@ export function DisclaimerSummary(): ReactNode {
         <ListRow
           leading={<IconTile glyph={Stethoscope} tone="green" />}
           title="Decide together"
-          subtitle="Cutting out foods can affect your own nutrition."
+          subtitle="Cutting foods can affect your nutrition."
         />
         <ListRow
           leading={<IconTile glyph={Siren} tone="rose" />}
           title="Worried? Don’t wait"
-          subtitle="If your baby seems unwell, get care right away."
+          subtitle="If your baby seems unwell, get care now."
         />
       </RowGroup>
     </>

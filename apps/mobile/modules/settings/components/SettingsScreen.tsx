@@ -30,7 +30,7 @@ export function SettingsScreen(): ReactNode {
             tone="amber"
             glyph={MailWarning}
             title="Email not confirmed"
-            message={`Open the link we sent to ${email}, or tap to fix it or resend.`}
+            message="Open the link we sent, or tap to fix the address or resend."
             onPress={() => router.navigate('/email')}
           />
         )}
