@@ -2,6 +2,7 @@
 
 import os
 import re
+from typing import Any
 
 import schemathesis
 
@@ -10,7 +11,9 @@ DATE_PREFIX_PATTERN = re.compile(r"\d{4}-\d\d-\d\d")
 
 
 @schemathesis.hook
-def map_case(context: schemathesis.HookContext, case: schemathesis.Case) -> schemathesis.Case:
+def map_case(
+    context: schemathesis.HookContext, case: schemathesis.Case[Any]
+) -> schemathesis.Case[Any]:
     body = case.body
     # Requests to POST stay as generated, so that those rules are exercised too.
     if case.method != "PUT" or not isinstance(body, dict):
