@@ -5,6 +5,14 @@ import { defineConfig } from '@playwright/test';
 // Tests build dates in the same time zone as the browser.
 process.env.TZ = 'UTC';
 
+// The address bar's popups cost a CPU second for each page, even headless. The list replaces
+// Playwright's own, so it repeats the features that affect tests or use the network.
+const DISABLED_CHROMIUM_FEATURES = [
+  'WebUIOmniboxPopup,WebUIOmniboxAimPopup',
+  'AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose,PaintHolding',
+  'AimEnabled,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch',
+].join(',');
+
 function findChromium(): string {
   const command = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
   return process.env.CHROMIUM_PATH ?? execFileSync('sh', ['-c', command]).toString().trim();
@@ -27,7 +35,11 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--disable-gpu', '--use-fake-device-for-media-stream'],
+      args: [
+        '--disable-gpu',
+        '--use-fake-device-for-media-stream',
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES}`,
+      ],
     },
   },
   projects: [
