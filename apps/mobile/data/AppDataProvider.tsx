@@ -13,7 +13,7 @@ interface AppDataProviderProps {
   children: ReactNode;
 }
 
-export function AppDataProvider({ children }: AppDataProviderProps) {
+export function AppDataProvider({ children }: AppDataProviderProps): ReactNode {
   const services = useServices();
   const [appData] = useState(() => createAppData(services, DEVICE_PLATFORM));
 

@@ -19,7 +19,7 @@ export const IDLE_SYNC_ACTIVITY: SyncActivity = {
 };
 
 /** Resolves to false to ask for a retry although no error occurred. */
-export type SyncStep = () => Promise<boolean | void>;
+export type SyncStep = () => Promise<boolean> | Promise<void>;
 
 interface SyncLoopOptions {
   steps: readonly SyncStep[];
