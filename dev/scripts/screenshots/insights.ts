@@ -96,7 +96,7 @@ scene('reports with other evidence', async ({ page, phone, capture }) => {
     ['insufficient', /Not enough data/],
   ] as const) {
     await pressButton(page, rowName);
-    await capture(`insights-report-${name}`);
+    await capture(`insights-report-${name}`, { isFullLength: true });
     await pressButton(page, 'Back');
   }
 

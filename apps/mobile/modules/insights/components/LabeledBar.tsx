@@ -16,7 +16,7 @@ interface LabeledBarProps {
 export function LabeledBar({ label, value, fraction, color }: LabeledBarProps): ReactNode {
   return (
     <View accessible className="gap-1.5">
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+      <View className="flex-row items-end justify-between gap-3">
         <AppText variant="control" weight="medium" className="shrink">
           {label}
         </AppText>

@@ -12,6 +12,8 @@ export function summarizeSeverityTrend(weeks: readonly WeeklySeverity[]): string
   const values = points.length === 1 ? points[0] : `${points[0]}, and ${points.at(-1)}`;
   const gapCount = weeks.length - points.length;
   const gaps =
-    gapCount === 0 ? '' : ` ${formatCount(gapCount, 'week')} had no linked symptoms to average.`;
+    gapCount === 0
+      ? ''
+      : ` The chart skips ${formatCount(gapCount, 'week')} without linked symptoms.`;
   return `On a scale of 1 to 5, severity averaged ${values}.${gaps}`;
 }

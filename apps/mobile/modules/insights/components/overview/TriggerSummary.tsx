@@ -16,9 +16,9 @@ interface TriggerSummaryProps {
 export function TriggerSummary({ stat }: TriggerSummaryProps): ReactNode {
   const { trigger } = stat;
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
       <IconTile glyph={TRIGGER_GLYPHS[trigger.icon]} tone={trigger.tone} />
-      <View className="flex-1 gap-0.5">
+      <View className="min-w-24 flex-1 gap-0.5">
         <AppText variant={stat.isFeatured ? 'heading' : 'label'} numberOfLines={2}>
           {trigger.name}
         </AppText>
@@ -26,7 +26,7 @@ export function TriggerSummary({ stat }: TriggerSummaryProps): ReactNode {
           {formatCount(stat.exposureCount, 'exposure')} · {`${stat.episodes.length}\u00a0linked`}
         </AppText>
       </View>
-      <View className="max-w-[42%]">
+      <View className="ml-auto">
         <SignalBadge stat={stat} />
       </View>
     </View>

@@ -27,9 +27,9 @@ export function ExposureSourcesCard({ countBySource }: ExposureSourcesCardProps)
             key={source}
             accessible
             aria-label={`Exposures by ${source}: ${countBySource[source]}`}
-            className="flex-row items-center gap-2"
+            className="flex-row items-center gap-1.5"
           >
-            <IconTile glyph={entryType.glyph} tone={entryType.tone} size={34} />
+            <IconTile glyph={entryType.glyph} tone={entryType.tone} size={30} />
             <View>
               <AppText variant="section">{countBySource[source]}</AppText>
               <AppText variant="caption" weight="medium">

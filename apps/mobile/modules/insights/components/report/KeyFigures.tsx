@@ -44,7 +44,7 @@ export function KeyFigures({ stat, medianReactionHours }: KeyFiguresProps): Reac
       />
       <FigureTile
         value={String(stat.exposureCount)}
-        label={`Exposures in ${ANALYSIS_PERIOD_DAYS} days`}
+        label={`Exposures in ${ANALYSIS_PERIOD_DAYS}\u00a0days`}
       />
       <FigureTile value={String(stat.episodes.length)} label="Linked symptoms" />
     </View>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
 import type { WeeklySeverity } from '@/domain/signals';
+import { SEVERITIES } from '@/domain/symptoms';
 import { AppText } from '@/shared/components/AppText';
 import { formatShortDate } from '@/shared/format/dates';
 import { FONT_FAMILIES } from '@/shared/theme/fonts';
@@ -11,12 +12,13 @@ import { useColors } from '@/shared/theme/ThemeScope';
 import { findDataRanges } from './dataRanges';
 
 export const SEVERITY_CHART_HEIGHT = 152;
-const PLOT_HEIGHT = 112;
+const PLOT_HEIGHT = 120;
 const Y_AXIS_WIDTH = 18;
 const PLOT_INSET = 18;
 const WEEKS_PER_LABEL = 4;
-const MIN_SEVERITY = 1;
-const MAX_SEVERITY = 5;
+
+// The axis starts at an unlabeled 0, because the library clips a point that lies on it.
+const Y_AXIS_LABELS = ['', ...SEVERITIES.map(String)];
 
 interface SeverityChartProps {
   weeks: WeeklySeverity[];
@@ -29,7 +31,7 @@ export function SeverityChart({ weeks, width }: SeverityChartProps): ReactNode {
   const severities = weeks.map((week) => week.meanSeverity);
   // The library drops the whole area fill when one value is missing, so each run of consecutive
   // weeks is its own series. A series draws nothing outside its index range.
-  const data = severities.map((severity) => ({ value: severity ?? MIN_SEVERITY }));
+  const data = severities.map((severity) => ({ value: severity ?? 0 }));
   const dataSet = findDataRanges(severities).map((range) => ({ ...range, data }));
   return (
     <>
@@ -44,9 +46,9 @@ export function SeverityChart({ weeks, width }: SeverityChartProps): ReactNode {
         spacing={(plotWidth - 2 * PLOT_INSET) / (weeks.length - 1)}
         initialSpacing={PLOT_INSET}
         endSpacing={0}
-        yAxisOffset={MIN_SEVERITY}
-        maxValue={MAX_SEVERITY - MIN_SEVERITY}
-        noOfSections={2}
+        maxValue={SEVERITIES.length}
+        noOfSections={SEVERITIES.length}
+        yAxisLabelTexts={Y_AXIS_LABELS}
         color={colors.rose}
         thickness={2.5}
         dataPointsColor={colors.rose}
