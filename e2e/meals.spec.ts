@@ -1,7 +1,13 @@
 import type { Page } from '@playwright/test';
 
 import { BUILT_IN_TRIGGER_BY_CODE } from '@/domain/triggers';
-import { buildFavorite, buildFood, buildMilkBatch, buildSymptom } from '@/testing/factories';
+import {
+  buildFavorite,
+  buildFood,
+  buildMeal,
+  buildMilkBatch,
+  buildSymptom,
+} from '@/testing/factories';
 
 import { expect, test } from './harness/fixtures';
 
@@ -15,14 +21,22 @@ async function fillPastaMeal(page: Page) {
   await page.getByRole('checkbox', { name: 'Dairy' }).click();
 }
 
-test('check 2: a tagged meal appears on Today', async ({ page, phone }) => {
-  const account = await phone.openApp({});
+test('check 2: a tagged meal appears on Today and in a History search', async ({ page, phone }) => {
+  const account = await phone.openApp({ records: { meals: [buildMeal({ name: 'Soup' })] } });
   await fillPastaMeal(page);
 
   await page.getByRole('button', { name: 'Save meal' }).click();
 
   await expect(page.getByRole('button', { name: /Pasta.*Gluten.*Dairy/ })).toBeVisible();
-  await expect.poll(() => account.fetchRecords('meals')).toMatchObject([{ foods: [pasta] }]);
+  await expect
+    .poll(() => account.fetchRecords('meals'))
+    .toMatchObject([{ name: 'Soup' }, { name: 'Pasta', foods: [pasta] }]);
+
+  await page.getByRole('tab', { name: 'History' }).click();
+  await page.getByLabel('Search', { exact: true }).fill('pasta');
+
+  await expect(page.getByRole('button', { name: /Soup/ })).toBeHidden();
+  await expect(page.getByRole('button', { name: /Pasta.*Gluten.*Dairy/ })).toBeVisible();
 });
 
 test('check 3: a favorite logs the same foods at the current time', async ({ page, phone }) => {

@@ -32,7 +32,9 @@ const favorites = [
     foods: [buildFood({ name: LONG_NAME, triggerIds: [dairy.id, gluten.id, treeNuts.id] })],
   }),
 ];
-const records = { triggers: [oats], meals, favorites };
+// Without it, the badge's celebration would cover the header.
+const badges = [{ id: buildId(), code: 'first_log', earnedAt: meals[2].eatenAt }];
+const records = { triggers: [oats], meals, favorites, badges };
 
 scene('first meal', async ({ page, phone, capture }) => {
   await phone.openApp({ route: '/meal' });
@@ -72,7 +74,7 @@ scene('saved meal', async ({ page, phone, capture }) => {
   const meal = buildMeal({ name: LONG_NAME, foods, eatenAt: '2027-01-12T12:30:00.000Z' });
   await phone.openApp({
     route: `/meal?id=${meal.id}`,
-    records: { triggers: [oats, tomato], meals: [meal] },
+    records: { triggers: [oats, tomato], meals: [meal], badges },
   });
   await page.getByLabel('Food name').last().fill('Tofu and egg');
   await expect(page.getByText('Add Egg?')).toBeVisible();
