@@ -1,11 +1,15 @@
+import { BADGE_CODES } from '@/domain/records';
 import { BUILT_IN_TRIGGER_BY_CODE } from '@/domain/triggers';
-import { buildMeal, buildTrigger } from '@/testing/factories';
+import { buildId, buildMeal, buildTrigger, NOW } from '@/testing/factories';
 import { buildOatPorridgeRecords, buildTriggers } from '@/testing/triggerFactories';
 
 import { expect, scene } from '../../../e2e/harness/screenshots';
 
 const ALL_SIZES = { variants: ['small', 'large-text'] };
 const LONG_NAME = 'Cruciferous vegetables, cooked';
+
+// Already earned, so that no badge banner covers a screenshot.
+const badges = BADGE_CODES.map((code) => ({ id: buildId(), code, earnedAt: NOW }));
 
 function pressButton(page, name) {
   return page.getByRole('button', { name }).click();
@@ -21,7 +25,8 @@ function buildFilledRecords() {
   ]);
   const { meals, symptoms } = buildOatPorridgeRecords();
   meals.forEach(({ name, foods: [food] }, index) => {
-    food.triggerIds.push(name === 'Toast' ? BUILT_IN_TRIGGER_BY_CODE.gluten.id : oats.id);
+    if (name === 'Oat porridge') food.triggerIds.push(oats.id);
+    if (index % 3 === 0) food.triggerIds.push(BUILT_IN_TRIGGER_BY_CODE.gluten.id);
     if (index % 5 === 0) food.triggerIds.push(caffeine.id);
     if (index % 20 === 1) food.triggerIds.push(longNamed.id, citrus.id);
   });
@@ -32,14 +37,14 @@ function buildFilledRecords() {
     { ...citrus, icon: 'citrus', tone: 'rose' },
     buildTrigger({ name: 'Beef', icon: 'beef', tone: 'rose', isArchived: true }),
   ];
-  return { triggers, meals, symptoms };
+  return { triggers, meals, symptoms, badges };
 }
 
 scene('trigger editor', async ({ page, phone, capture }) => {
   const meals = Object.entries({ Latte: 17, 'Iced coffee': 5, 'Decaf espresso': 1 }).flatMap(
     ([name, count]) => Array.from({ length: count }, () => buildMeal({ name })),
   );
-  await phone.openApp({ route: '/triggers', records: { meals } });
+  await phone.openApp({ route: '/triggers', records: { meals, badges } });
   await expect(page.getByText('Wondering about a food?')).toBeVisible();
   await capture('trigger-list-empty');
 
