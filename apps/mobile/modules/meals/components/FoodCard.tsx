@@ -1,10 +1,14 @@
+import ScanText from 'lucide-react-native/icons/scan-text';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useLabelScanner } from '@/modules/scanner';
+import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { IconButton } from '@/shared/components/IconButton';
 
+import { useChooseTags } from '../hooks/useChooseTags';
 import { FoodInputs } from './FoodInputs';
 import type { SuggestionSource } from './FoodSuggestions';
 import { FoodTags } from './FoodTags';
@@ -17,11 +21,21 @@ interface FoodCardProps {
 }
 
 export function FoodCard({ index, suggestionSource, onRemove }: FoodCardProps): ReactNode {
+  const chooseTags = useChooseTags(index);
+  const scanner = useLabelScanner((triggerIds) => chooseTags(triggerIds, true));
   return (
     <Card role="group" aria-label={`Food ${index + 1}`} className="gap-2 overflow-hidden p-3 pb-1">
       <FoodInputs index={index} suggestionSource={suggestionSource} />
       <FoodTags index={index} />
       <View className="flex-row items-center justify-between">
+        <Button
+          label="Scan label"
+          variant="text"
+          size="small"
+          glyph={ScanText}
+          className="px-1"
+          onPress={scanner.start}
+        />
         {onRemove && (
           <IconButton
             glyph={Trash2}
@@ -32,6 +46,7 @@ export function FoodCard({ index, suggestionSource, onRemove }: FoodCardProps): 
           />
         )}
       </View>
+      {scanner.sheet}
     </Card>
   );
 }

@@ -1,0 +1,67 @@
+import { PermissionStatus, useCameraPermissions } from 'expo-camera';
+import { useState, type ReactNode } from 'react';
+import { Linking } from 'react-native';
+
+import { Button } from '@/shared/components/Button';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { StackPage } from '@/shared/components/StackPage';
+
+import type { LabelReading } from '../hooks/useLabelReading';
+import { ReadingProblem } from './ReadingProblem';
+import { Viewfinder } from './Viewfinder';
+
+const NO_CAMERA_TEXTS = {
+  denied: {
+    title: 'Camera access is off',
+    message: 'Choose a photo of the label, or allow the camera for Milktrail in Settings.',
+  },
+  failed: {
+    title: 'The camera didn’t start',
+    message: 'You can still choose a photo of the label.',
+  },
+};
+
+interface CaptureViewProps {
+  reading: LabelReading;
+  onClose: () => void;
+}
+
+export function CaptureView({ reading, onClose }: CaptureViewProps): ReactNode {
+  const [permission] = useCameraPermissions({ request: true });
+  const [hasCameraFailed, setHasCameraFailed] = useState(false);
+  const isDenied = permission?.status === PermissionStatus.DENIED;
+
+  if (!isDenied && !hasCameraFailed) {
+    return (
+      <Viewfinder
+        isCameraAllowed={permission?.granted ?? false}
+        reading={reading}
+        onCameraError={() => setHasCameraFailed(true)}
+        onClose={onClose}
+      />
+    );
+  }
+
+  const footer = (
+    <>
+      <Button
+        label="Choose from library"
+        isLoading={reading.isReading}
+        onPress={reading.readFromLibrary}
+      />
+      {isDenied && (
+        <Button
+          label="Open Settings"
+          variant="secondary"
+          onPress={() => void Linking.openSettings()}
+        />
+      )}
+    </>
+  );
+  return (
+    <StackPage title="Scan label" exitKind="close" onExit={onClose} footer={footer}>
+      <ReadingProblem problem={reading.problem} />
+      <EmptyState pose="camera" {...NO_CAMERA_TEXTS[isDenied ? 'denied' : 'failed']} />
+    </StackPage>
+  );
+}

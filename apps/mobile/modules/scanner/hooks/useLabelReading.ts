@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+import { useServices } from '@/services/ServicesContext';
+import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
+import { convertToJpeg } from '@/shared/images/convertToJpeg';
+import { pickImages } from '@/shared/images/pickImages';
+
+/** Large enough for the small print of an ingredient list. */
+const LABEL_MAX_SIDE_PX = 2400;
+
+export interface LabelReading {
+  /** Null until a photo has been read. */
+  text: string | null;
+  isReading: boolean;
+  problem: 'unreadable' | 'libraryDenied' | null;
+  readCapture: (capture: () => Promise<string | undefined>) => void;
+  readFromLibrary: () => void;
+  reset: () => void;
+}
+
+export function useLabelReading(): LabelReading {
+  const { textRecognition } = useServices();
+  const [text, setText] = useState<string | null>(null);
+  const [problem, setProblem] = useState<LabelReading['problem']>(null);
+
+  const reading = useAsyncAction(async (getUri: () => Promise<string | undefined>) => {
+    setProblem(null);
+    const uri = await getUri();
+    if (!uri) return;
+    const lines = await textRecognition.recognize(await convertToJpeg(uri, LABEL_MAX_SIDE_PX));
+    const labelText = lines.join('\n').trim();
+    if (labelText) setText(labelText);
+    else setProblem('unreadable');
+  });
+
+  const pickFromLibrary = async (): Promise<string | undefined> => {
+    const uris = await pickImages('library', 1);
+    if (!uris) setProblem('libraryDenied');
+    return uris?.[0];
+  };
+
+  return {
+    text,
+    isReading: reading.isPending,
+    problem: reading.error ? 'unreadable' : problem,
+    readCapture: (capture) => void reading.run(capture),
+    readFromLibrary: () => void reading.run(pickFromLibrary),
+    reset: () => setText(null),
+  };
+}

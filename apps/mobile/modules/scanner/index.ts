@@ -1,0 +1,1 @@
+export { useLabelScanner } from './hooks/useLabelScanner';

@@ -1,0 +1,95 @@
+import { screen } from '@testing-library/react-native';
+import { useCameraPermissions } from 'expo-camera';
+import * as ImagePicker from 'expo-image-picker';
+
+import { buildTrigger } from '@/testing/factories';
+import { pressByRole, renderApp } from '@/testing/renderApp';
+
+import { createFakeTextRecognition } from '../../../../dev/mobile/fakeTextRecognition';
+
+jest.mock('expo-image-picker');
+jest.mock('expo-camera', () => ({
+  CameraView: () => null,
+  PermissionStatus: { DENIED: 'denied' },
+  useCameraPermissions: jest.fn(),
+}));
+jest.mock('@/shared/images/convertToJpeg', () => ({ convertToJpeg: async (uri) => uri }));
+
+beforeEach(() => {
+  useCameraPermissions.mockReturnValue([{ status: 'granted', granted: true }]);
+  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: 'label.jpg' }] });
+});
+
+async function openScanner(options) {
+  await renderApp({ route: '/meal', ...options });
+  await pressByRole('button', /Scan label/);
+}
+
+async function scanLines(lines, records) {
+  await openScanner({ records, services: { textRecognition: createFakeTextRecognition(lines) } });
+  await pressByRole('button', 'Choose from library');
+}
+
+it('highlights a matched term', async () => {
+  await scanLines(['Sugar, whey, salt']);
+
+  expect(screen.getByTestId('label-match')).toHaveTextContent('whey');
+});
+
+it('puts the confirmed tags on the food', async () => {
+  await scanLines(['Sugar, soy lecithin']);
+
+  await pressByRole('button', 'Add 1 tag');
+
+  expect(screen.getByRole('checkbox', { name: 'Soy' })).toBeChecked();
+});
+
+it('leaves a "may contain" trigger unselected', async () => {
+  await scanLines(['Sugar. May contain almonds.']);
+
+  expect(screen.getByRole('checkbox', { name: /almond/ })).not.toBeChecked();
+});
+
+it('finds a custom trigger by its keyword', async () => {
+  await scanLines(['Water, espresso'], {
+    triggers: [buildTrigger({ name: 'Caffeine', keywords: ['espresso'] })],
+  });
+
+  expect(screen.getByRole('checkbox', { name: /espresso/ })).toBeChecked();
+});
+
+it('asks for better light when it finds no text', async () => {
+  await scanLines([]);
+
+  expect(screen.getByText('Couldn’t read the label; try better light')).toBeOnTheScreen();
+});
+
+it('says to check the label when no trigger matches', async () => {
+  await scanLines(['Water, sugar']);
+
+  expect(screen.getByText(/check the label yourself/)).toBeOnTheScreen();
+});
+
+it('offers the library and Settings when the camera is denied', async () => {
+  useCameraPermissions.mockReturnValue([{ status: 'denied', granted: false }]);
+
+  await openScanner();
+
+  expect(screen.getByRole('button', { name: 'Choose from library' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
+it('explains a denied photo library', async () => {
+  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+
+  await scanLines(['Whey']);
+
+  expect(screen.getByText('Photo access is off')).toBeOnTheScreen();
+});
+
+it('opens the upgrade sheet on the free plan', async () => {
+  await openScanner({ plan: 'free' });
+
+  expect(screen.getByText('Scan labels with Pro')).toBeOnTheScreen();
+});
