@@ -5,7 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
-const FOCUSED_FIELD_MARGIN = 24;
+/** Leaves room under the focused field for its error or its suggestions. */
+const FOCUSED_FIELD_MARGIN = 80;
 
 interface StackPageProps extends ScreenHeaderProps {
   /** The main action. It stays above the keyboard. */

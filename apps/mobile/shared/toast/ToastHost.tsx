@@ -1,5 +1,5 @@
 import { toast, useToaster } from '@backpackapp-io/react-native-toast';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
@@ -7,10 +7,22 @@ import { AppText } from '@/shared/components/AppText';
 import { useTabBarLayout } from '@/shared/components/TabPage';
 import { ThemeScope } from '@/shared/theme/ThemeScope';
 
+/** Undo can appear under the finger, where the second half of a double tap would press it. */
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
 // The library's own view wraps a toast in one button, which hides Undo from screen readers.
 export function ToastHost(): ReactNode {
   const visibleToast = useToaster().toasts.find(({ visible }) => visible);
   const { clearance } = useTabBarLayout();
+  const [touchableToastId, setTouchableToastId] = useState<string>();
+  const toastId = visibleToast?.id;
+
+  useEffect(() => {
+    if (!toastId) return;
+    const timeout = setTimeout(() => setTouchableToastId(toastId), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeout);
+  }, [toastId]);
+
   if (typeof visibleToast?.message !== 'string') return null;
 
   const handleUndo = (): void => {
@@ -45,6 +57,7 @@ export function ToastHost(): ReactNode {
           )}
         </View>
       </ThemeScope>
+      {toastId !== touchableToastId && <View className="absolute inset-0" collapsable={false} />}
     </Animated.View>
   );
 }
