@@ -91,7 +91,7 @@ export function getUnfinishedBatches(diary: Diary, editedBottle?: BottleFeed): B
 
 /** Undefined for an unknown source: a null `batchId`, or that of a deleted batch. */
 export function findBatch(diary: Diary, batchId: string | null): MilkBatch | undefined {
-  return batchId === null ? undefined : diary.milkBatches.find((batch) => batch.id === batchId);
+  return batchId === null ? undefined : diary.milkBatches.findLast((batch) => batch.id === batchId);
 }
 
 /** The meals eaten 2 through 24 hours before `expressedAt`, oldest first. */

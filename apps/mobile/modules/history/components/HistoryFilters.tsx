@@ -5,14 +5,12 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ENTRY_COLLECTIONS } from '@/domain/entries';
-import type { CalendarDate } from '@/domain/records';
 import { Chip } from '@/shared/components/Chip';
 import { ChipScroller } from '@/shared/components/ChipScroller';
 import { Icon } from '@/shared/components/Icon';
 import { IconButton } from '@/shared/components/IconButton';
 import { ENTRY_TYPES } from '@/shared/diary/entryTypes';
-import { formatShortDate } from '@/shared/format/dates';
-import { DateInput } from '@/shared/forms/DateInput';
+import { DateRangeInputs } from '@/shared/forms/DateRangeInputs';
 import { TextBox } from '@/shared/forms/TextBox';
 
 import type { HistoryFilter } from '../searchEntries';
@@ -20,33 +18,6 @@ import type { HistoryFilter } from '../searchEntries';
 interface HistoryFiltersProps {
   filter: HistoryFilter;
   onChange: (update: Partial<HistoryFilter>) => void;
-}
-
-function DateRangeInputs({
-  filter: { startDate, endDate },
-  onChange,
-}: HistoryFiltersProps): ReactNode {
-  const selectStartDate = (date: CalendarDate): void =>
-    onChange({ startDate: date, endDate: endDate && endDate < date ? date : endDate });
-  return (
-    <View className="flex-row flex-wrap gap-2">
-      <DateInput
-        label="Start date"
-        placeholder="From"
-        value={startDate}
-        formatDate={(date) => `From ${formatShortDate(date)}`}
-        onChange={selectStartDate}
-      />
-      <DateInput
-        label="End date"
-        placeholder="To"
-        value={endDate}
-        minimumDate={startDate ?? undefined}
-        formatDate={(date) => `To ${formatShortDate(date)}`}
-        onChange={(date) => onChange({ endDate: date })}
-      />
-    </View>
-  );
 }
 
 export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): ReactNode {
@@ -105,7 +76,13 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): React
           />
         ))}
       </ChipScroller>
-      {areDatesVisible && <DateRangeInputs filter={filter} onChange={onChange} />}
+      {areDatesVisible && (
+        <DateRangeInputs
+          startDate={filter.startDate}
+          endDate={filter.endDate}
+          onChange={onChange}
+        />
+      )}
     </View>
   );
 }

@@ -1,0 +1,98 @@
+import { useMemo, useState } from 'react';
+import { useForm, useWatch, type Control } from 'react-hook-form';
+
+import { createId, useAppData, useDiary, usePreferences } from '@/data';
+import { findBadge } from '@/domain/badges';
+import { addDays, toCalendarDate, type DateRange } from '@/domain/calendar';
+import { useSelectedBaby } from '@/modules/babies';
+import { useServices } from '@/services/ServicesContext';
+import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
+import { useNow } from '@/shared/hooks/useNow';
+
+import { buildCsv } from '../documents/csv';
+import { buildPdfHtml } from '../documents/pdf';
+import { buildFileName, buildReport, type Report } from '../documents/report';
+
+const DEFAULT_DAY_COUNT = 30;
+
+/** A day fills about half a page, and the phone lays out the whole document in memory. */
+const PDF_MAX_DAY_COUNT = 366;
+
+export type ExportFormat = 'pdf' | 'csv';
+
+interface Export {
+  control: Control<{ babyId: string }>;
+  range: DateRange;
+  setRange: (range: DateRange) => void;
+  format: ExportFormat;
+  setFormat: (format: ExportFormat) => void;
+  entryCount: number;
+  /** Why the chosen range cannot be exported. */
+  rangeProblem: string | undefined;
+  share: () => void;
+  isSharing: boolean;
+  hasFailed: boolean;
+}
+
+export function getRecentRange(dayCount: number, now: Date): DateRange {
+  const endDate = toCalendarDate(now);
+  return { startDate: addDays(endDate, 1 - dayCount), endDate };
+}
+
+function findRangeProblem(report: Report, format: ExportFormat): string | undefined {
+  if (report.entries.length === 0) return 'Nothing was logged on these days. Choose other dates.';
+  if (format === 'pdf' && report.dayCount > PDF_MAX_DAY_COUNT) {
+    return 'A PDF covers up to one year. Choose fewer days, or CSV.';
+  }
+  return undefined;
+}
+
+export function useExport(): Export {
+  const { clock, documentSharing } = useServices();
+  const appData = useAppData();
+  const diary = useDiary();
+  const now = useNow();
+  const { volumeUnit } = usePreferences();
+  const selectedBaby = useSelectedBaby();
+  const { control } = useForm({ defaultValues: { babyId: selectedBaby?.id ?? '' } });
+  const babyId = useWatch({ control, name: 'babyId' });
+  const [range, setRange] = useState(() => getRecentRange(DEFAULT_DAY_COUNT, now));
+  const [format, setFormat] = useState<ExportFormat>('pdf');
+
+  const baby = diary.babies.find(({ id }) => id === babyId) ?? selectedBaby;
+  const report = useMemo(
+    () => baby && buildReport(diary, baby, range, now),
+    [diary, baby, range, now],
+  );
+
+  const sharing = useAsyncAction(async () => {
+    if (!report) return;
+    const fileName = buildFileName(report, format);
+    if (format === 'pdf')
+      await documentSharing.sharePdf(fileName, buildPdfHtml(report, volumeUnit));
+    else await documentSharing.shareCsv(fileName, buildCsv(report));
+
+    if (findBadge(diary, 'first_export')) return;
+    const earnedAt = clock.getNow().toISOString();
+    await appData.diary.applyChanges([
+      {
+        type: 'save',
+        collection: 'badges',
+        record: { id: createId(), code: 'first_export', earnedAt },
+      },
+    ]);
+  });
+
+  return {
+    control,
+    range,
+    setRange,
+    format,
+    setFormat,
+    entryCount: report?.entries.length ?? 0,
+    rangeProblem: report && findRangeProblem(report, format),
+    share: () => void sharing.run(),
+    isSharing: sharing.isPending,
+    hasFailed: sharing.error !== null,
+  };
+}
