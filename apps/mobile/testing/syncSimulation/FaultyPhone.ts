@@ -1,7 +1,7 @@
 import { createNetworkError, createResponseError } from '../fakeApi';
 import { flushPromises, TestPhone } from '../testPhone';
 
-export class SimulatedCrash extends Error {}
+class SimulatedCrash extends Error {}
 
 const FAULT_HANDLERS = {
   droppedRequest: (sendRequest, config) => Promise.reject(createNetworkError(config)),

@@ -10,7 +10,7 @@ import { PASSWORD } from '../fakeApi';
 import { toSave } from '../testPhone';
 import { USER_ACTIONS } from './actions';
 import { DiaryModel } from './DiaryModel';
-import { FaultyPhone, SimulatedCrash } from './FaultyPhone';
+import { FaultyPhone } from './FaultyPhone';
 
 const CONVERGENCE_MAX_ROUND_COUNT = 8;
 
@@ -20,7 +20,7 @@ async function tryOperation(phone, operation) {
     await operation();
     return true;
   } catch (error) {
-    const isInjected = error instanceof SimulatedCrash || error instanceof ApiError;
+    const isInjected = phone.hasCrashed || error instanceof ApiError;
     if (isInjected || phone.session.status === 'signedOut') return false;
     throw error;
   }
