@@ -25,12 +25,15 @@ export function BatchSummary({ balance }: BatchSummaryProps): ReactNode {
     <View className="flex-1 flex-row gap-3">
       <BatchGauge balance={balance} />
       <View className="flex-1 gap-0.5">
-        <AppText variant="label" color={isUnfinished(balance) ? 'text' : 'textMuted'}>
-          {describeBalance(balance, volumeUnit)}
-        </AppText>
-        <AppText variant="secondary">
-          {formatDayAndTime(expressedAt, now)} · {formatBatchAge(expressedAt, now)}
-        </AppText>
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <AppText variant="label" color={isUnfinished(balance) ? 'text' : 'textMuted'}>
+            {describeBalance(balance, volumeUnit)}
+          </AppText>
+          <AppText variant="secondary" weight="semibold">
+            {formatBatchAge(expressedAt, now)}
+          </AppText>
+        </View>
+        <AppText variant="secondary">{formatDayAndTime(expressedAt, now)}</AppText>
         <View className="flex-row flex-wrap items-center gap-1 pt-1">
           <DietTags expressedAt={expressedAt} />
           <SyncTag recordId={id} />
