@@ -3,6 +3,7 @@ import { buildPastMeal, DAIRY_ID, getPastTime, SOY_ID } from '@/testing/signalFa
 
 import {
   findBatch,
+  findBatchError,
   findBottleError,
   getBatchBalance,
   getBatchDiet,
@@ -180,4 +181,34 @@ describe('findBottleError', () => {
   it('accepts any volume from an unknown source', () => {
     expect(findBottleError(buildDiary(), buildBottleFeed({ volumeMl: 500 }))).toBeNull();
   });
+});
+
+describe('findBatchError', () => {
+  it.each([
+    [57, null],
+    [56, { code: 'below_fed_volume', fedVolumeMl: 60 }],
+  ])('checks %i ml against 60 ml fed, within the rounding tolerance', (volumeMl, expectedError) => {
+    const { batch, diary } = buildBatchDiary(100, [60]);
+
+    expect(findBatchError(diary, { ...batch, volumeMl }, batch)).toEqual(expectedError);
+  });
+
+  it('counts the volume that deleted babies drank', () => {
+    const { batch, diary } = buildBatchDiary(100, [], { deletedBabiesVolumeMl: 60 });
+
+    expect(findBatchError(diary, { ...batch, volumeMl: 30 }, batch)?.code).toBe('below_fed_volume');
+  });
+
+  it('accepts an overdrawn batch whose volume is unchanged', () => {
+    const { batch, diary } = buildBatchDiary(100, [80, 80]);
+
+    expect(findBatchError(diary, batch, batch)).toBeNull();
+  });
+});
+
+it('accepts a bottle whose picked time is the minute in which its batch was expressed', () => {
+  const { batch, diary } = buildBatchDiary(100, [], { expressedAt: '2027-01-12T12:00:40.000Z' });
+  const bottle = buildBottleFeed({ batchId: batch.id, fedAt: '2027-01-12T12:00:00.000Z' });
+
+  expect(findBottleError(diary, bottle)).toBeNull();
 });
