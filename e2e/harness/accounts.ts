@@ -1,7 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
+import { findNewlyEarnedBadgeCodes } from '@/domain/badges';
 import { MS_PER_DAY } from '@/domain/calendar';
-import { buildDiary, NOW } from '@/testing/factories';
+import { buildDiary, buildId, NOW } from '@/testing/factories';
 
 import { runManageCommand } from './apiServer';
 import { getTestEnvironment } from './testEnvironment';
@@ -67,13 +68,20 @@ export function createEmail(): string {
   return `ana.${randomBytes(3).toString('hex')}@example.com`;
 }
 
+/** Adds the badges that `records` earn, unless it lists its own, so that none is celebrated. */
+function buildDiaryWithBadges(records?: object) {
+  const codes = findNewlyEarnedBadgeCodes(buildDiary(records), new Date(NOW));
+  const badges = codes.map((code) => ({ id: buildId(), code, earnedAt: NOW }));
+  return buildDiary({ badges, ...records });
+}
+
 export async function createAccount(options: AccountOptions = {}): Promise<TestAccount> {
   const { records, plan = 'trial', isOnboarded = true } = options;
   const account = new TestAccount(createEmail());
   await account.authenticate('signup');
   if (isOnboarded) {
     await account.request('PATCH', '/account', { disclaimerAcceptedAt: NOW });
-    await account.saveRecords(buildDiary(records));
+    await account.saveRecords(buildDiaryWithBadges(records));
   }
   if (plan === 'pro') {
     await account.request('POST', '/subscription/verify', { receipt: `fake-pro:${randomUUID()}` });
