@@ -27,9 +27,7 @@ def authenticate_token(encoded_token: str) -> Session:
         raise InvalidTokenError from error
 
     try:
-        return Session.objects.select_related("user").get(
-            id=token["session_id"], user__deleted_at=None
-        )
+        return Session.objects.select_related("user").get(id=token["session_id"])
     except Session.DoesNotExist as error:
         if DeletionMarker.objects.filter(user_id_digest=compute_digest(token["user_id"])).exists():
             raise AccountDeletedError from error

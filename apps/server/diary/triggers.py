@@ -56,15 +56,19 @@ def redirect_merges(*, user: User, old_target_id: UUID, new_target_id: UUID | No
 
 def resolve_food_tags(*, user: User, foods: list[dict[str, Any]]) -> list[dict[str, Any]]:
     """Return `foods` with merged tags remapped, and unknown, deleted and repeated ones dropped."""
-    custom_ids = {tag for food in foods for tag in food["trigger_ids"]} - BUILT_IN_TRIGGER_IDS
-    merge_targets = get_merge_targets(user=user, trigger_ids=custom_ids)
-    candidate_ids = {merge_targets.get(tag, tag) for tag in custom_ids}
-    live_ids = BUILT_IN_TRIGGER_IDS.union(
-        Trigger.objects.filter(user=user, id__in=candidate_ids).values_list("id", flat=True)
-    )
+    live_id_by_tag = {tag: tag for tag in BUILT_IN_TRIGGER_IDS}
+    custom_tags = {tag for food in foods for tag in food["trigger_ids"]} - BUILT_IN_TRIGGER_IDS
+    if custom_tags:
+        live_id_by_tag |= _resolve_custom_tags(user, custom_tags)
 
     def resolve_tags(tags: list[UUID]) -> list[UUID]:
-        remapped_tags = dict.fromkeys(merge_targets.get(tag, tag) for tag in tags)
-        return [tag for tag in remapped_tags if tag in live_ids]
+        return list(dict.fromkeys(live_id_by_tag[tag] for tag in tags if tag in live_id_by_tag))
 
     return [food | {"trigger_ids": resolve_tags(food["trigger_ids"])} for food in foods]
+
+
+def _resolve_custom_tags(user: User, tags: set[UUID]) -> dict[UUID, UUID]:
+    target_by_tag = {tag: tag for tag in tags} | get_merge_targets(user=user, trigger_ids=tags)
+    live_triggers = Trigger.objects.filter(user=user, id__in=target_by_tag.values())
+    live_ids = BUILT_IN_TRIGGER_IDS.union(live_triggers.values_list("id", flat=True))
+    return {tag: target for tag, target in target_by_tag.items() if target in live_ids}

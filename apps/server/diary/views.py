@@ -1,4 +1,4 @@
-from typing import Any, ClassVar
+from typing import ClassVar
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
@@ -22,14 +22,11 @@ class RecordViewSet(ViewSet):
 
     def create(self, request: Request) -> Response:
         """Create the record, or replace it when its id is known."""
-        return self._save_values(self.record_type.serializer_class.parse_data(request.data))
+        return self._save_body(request)
 
     def update(self, request: Request, id: UUID) -> Response:
         """Replace the record, or create it when its id is unknown."""
-        values = self.record_type.serializer_class.parse_data(request.data)
-        if values["id"] != id:
-            raise ValidationError({"id": "The id in the body differs from the id in the path."})
-        return self._save_values(values)
+        return self._save_body(request, path_id=id)
 
     def destroy(self, request: Request, id: UUID) -> Response:
         """Delete the record. An unknown or already deleted id succeeds too."""
@@ -39,10 +36,14 @@ class RecordViewSet(ViewSet):
         delete_record(user=get_user(request), record_type=self.record_type, record_id=id, **options)
         return Response(status=204)
 
-    def _save_values(self, values: dict[str, Any]) -> Response:
-        user = get_user(self.request)
-        record = save_record(user=user, record_type=self.record_type, values=values)
-        return Response(self.record_type.serializer_class(record).data)
+    def _save_body(self, request: Request, path_id: UUID | None = None) -> Response:
+        serializer = self.record_type.serializer_class(data=request.data)
+        serializer.is_valid(raise_exception=True)
+        values = serializer.validated_data
+        if path_id not in (None, values["id"]):
+            raise ValidationError({"id": "The id in the body differs from the id in the path."})
+        record = save_record(user=get_user(request), record_type=self.record_type, values=values)
+        return Response(serializer.to_representation(record))
 
 
 class SyncView(APIView):

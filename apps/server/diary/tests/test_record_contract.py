@@ -22,7 +22,7 @@ EDIT_BY_PATH = {
     "other-factors": {"endDate": "2025-03-01"},
     "badges": {"code": "meals_50"},
 }
-HOSTILE_VALUES = ["a\x00b", "\ud800", "x" * 2001, 10**30, -1, [None], {"key": "value"}]
+MALFORMED_VALUES = ["a\x00b", "\ud800", "x" * 2001, 10**30, -1, [None], {"key": "value"}]
 
 pytestmark = pytest.mark.parametrize("path", COLLECTION_BY_PATH)
 
@@ -129,13 +129,13 @@ def test_empty_body_names_every_field(api_client, path):
     assert response.json()["fields"].keys() == build_payload(api_client, path).keys()
 
 
-def test_hostile_value_in_any_field_is_never_a_server_error(api_client, path):
+def test_malformed_value_in_any_field_is_never_a_server_error(api_client, path):
     payload = build_payload(api_client, path)
 
     status_codes = {
         api_client.post(f"/{path}", payload | {field_name: value}).status_code
         for field_name in payload
-        for value in HOSTILE_VALUES
+        for value in MALFORMED_VALUES
     }
 
     assert status_codes <= {200, 400}
