@@ -37,6 +37,7 @@ export default defineConfig({
       executablePath: findChromium(),
       args: [
         '--disable-gpu',
+        '--font-render-hinting=none',
         '--use-fake-device-for-media-stream',
         `--disable-features=${DISABLED_CHROMIUM_FEATURES}`,
       ],

@@ -38,9 +38,9 @@ export function BadgeCelebration(): ReactNode {
       pointerEvents="none"
       style={{ position: 'absolute', top: top + 6, left: 14, right: 14 }}
     >
-      <View className="flex-row items-center gap-3 rounded-card border border-border bg-surface p-2 pr-4">
+      <View className="flex-row items-center gap-3 rounded-card border border-primary bg-primarySoft p-2 pr-4">
         <MascotDisc pose="celebrating" size={48} />
-        <AppText variant="label" className="flex-1">
+        <AppText variant="section" color="primary" className="flex-1">
           Badge earned: {BADGE_TYPES[newCode].name}
         </AppText>
       </View>

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import History from 'lucide-react-native/icons/history';
@@ -13,6 +14,7 @@ import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { useTabBarLayout } from '@/shared/components/TabPage';
 import type { Glyph } from '@/shared/icons/types';
+import { useColors } from '@/shared/theme/ThemeScope';
 
 interface Tab {
   routeName: string;
@@ -60,7 +62,8 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactNode {
 }
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
-  const { height, bottom } = useTabBarLayout();
+  const { height, bottom, clearance } = useTabBarLayout();
+  const { surface } = useColors();
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
 
   const renderTab = (tab: Tab): ReactNode => (
@@ -74,6 +77,12 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
   return (
     <>
+      <LinearGradient
+        colors={[`${surface}00`, surface]}
+        locations={[0, 0.4]}
+        pointerEvents="none"
+        style={{ position: 'absolute', left: 0, right: 0, bottom: 0, height: clearance }}
+      />
       <View
         role="tablist"
         className="absolute left-3.5 right-3.5 flex-row rounded-card border border-border bg-background px-1"

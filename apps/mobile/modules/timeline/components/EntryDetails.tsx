@@ -95,7 +95,7 @@ export function EntryDetails({
       return (
         <>
           <DetailText text={record.amount ? `Solids · ${record.amount}` : 'Solids'} />
-          <FoodDetails foods={record.foods} />
+          {collectTriggerIds(record.foods).length > 0 && <FoodDetails foods={record.foods} />}
         </>
       );
     case 'otherFactors':

@@ -28,7 +28,7 @@ td { border-bottom: 0.5pt solid ${colors.border}; white-space: pre-line; }
 .day th:first-child { width: 17%; font-size: 9pt; }
 .day th:nth-child(2) { width: 14%; }
 .day th:last-child { width: 22%; }
-.signals th:first-child { width: 20%; }
+.signals th:first-child { width: 17%; }
 .signals th:last-child { width: 18%; }
 .emphasis td { color: ${colors.rose}; font-weight: 600; }
 .key { display: inline-block; width: 7pt; height: 7pt; margin: 0 3pt 0 8pt; border-radius: 2pt; }
