@@ -2,9 +2,13 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
 
 import { App } from '@/App';
 
-import { devServices } from './devServices';
+import { createBrowserServices } from './browser/browserServices';
+import { createPhoneServices } from './phoneServices';
 
-registerRootComponent(() => <App services={devServices} />);
+const services = Platform.OS === 'web' ? createBrowserServices() : createPhoneServices();
+
+registerRootComponent(() => <App services={services} />);

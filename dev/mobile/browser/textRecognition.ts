@@ -1,9 +1,9 @@
-import { createWorker, OEM } from 'tesseract.js';
-
 import type { TextRecognition } from '@/services/types';
 
 export const textRecognition: TextRecognition = {
   async recognize(uri) {
+    // Imported here, because the dev entry also loads this module on a phone.
+    const { createWorker, OEM } = await import('tesseract.js');
     // serveOcrFiles.js serves these paths.
     const ocrUrl = `${location.origin}/ocr`;
     const worker = await createWorker('eng', OEM.LSTM_ONLY, {

@@ -16,10 +16,13 @@ async function recognize(uri: string): Promise<string[]> {
   return textRecognition.recognize(uri);
 }
 
-/** The services on a phone. Metro takes devServices.web.ts in a browser. */
-export const devServices: Services = {
-  ...deviceServices,
-  apiUrl: getDevApiUrl(new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`).hostname),
-  billing: createFakeBilling(),
-  textRecognition: { recognize },
-};
+export function createPhoneServices(): Services {
+  return {
+    ...deviceServices,
+    apiUrl: getDevApiUrl(
+      new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`).hostname,
+    ),
+    billing: createFakeBilling(),
+    textRecognition: { recognize },
+  };
+}
