@@ -15,16 +15,10 @@ import { setTimeZone } from '@/testing/timeZone';
 
 import { groupByDay } from './groupByDay';
 import { EMPTY_FILTER, searchEntries } from './searchEntries';
-import { createSearchTextGetters } from './searchText';
 
 function search(records, filter = {}, limit = 100) {
   const diary = buildDiary(records);
-  return searchEntries(
-    diary,
-    createSearchTextGetters(diary.triggers),
-    { ...EMPTY_FILTER, ...filter },
-    limit,
-  );
+  return searchEntries(diary, new Map(), { ...EMPTY_FILTER, ...filter }, limit);
 }
 
 const findRecords = (...parameters) => search(...parameters).map(({ record }) => record);
@@ -69,6 +63,20 @@ describe('the query', () => {
       feed,
     ]);
   });
+});
+
+it('finds a feed by the name of its type', () => {
+  const feed = buildNursingFeed();
+
+  expect(findRecords({ nursingFeeds: [feed], meals: [buildMeal()] }, { query: 'nurs' })).toEqual([
+    feed,
+  ]);
+});
+
+it('requires every word of the query', () => {
+  const records = { nursingFeeds: [buildNursingFeed()], meals: [buildMeal({ name: 'Pasta' })] };
+
+  expect(findRecords(records, { query: 'nursed pasta' })).toEqual([]);
 });
 
 it('keeps only the chosen entry type', () => {

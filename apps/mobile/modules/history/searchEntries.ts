@@ -10,7 +10,7 @@ import {
 import type { CalendarDate } from '@/domain/records';
 import { normalizeText } from '@/domain/text';
 
-import type { SearchTextGetters } from './searchText';
+import { createWordMatchers, type TextCache, type WordMatcher } from './wordMatchers';
 
 const EARLIEST_DATE = '1970-01-01';
 const LATEST_DATE = '2999-12-31';
@@ -33,28 +33,25 @@ export const EMPTY_FILTER: HistoryFilter = {
 /** The newest `limit` entries that pass `filter` and contain every word of its query. */
 export function searchEntries(
   diary: Diary,
-  getters: SearchTextGetters,
+  textCache: TextCache,
   filter: HistoryFilter,
   limit: number,
 ): Entry[] {
-  const words = normalizeText(filter.query).split(' ');
+  const matchersByWord = normalizeText(filter.query)
+    .split(' ')
+    .map((word) => createWordMatchers(word, diary.triggers, textCache));
   const range = {
     startDate: filter.startDate ?? EARLIEST_DATE,
     endDate: filter.endDate ?? LATEST_DATE,
   };
 
-  // Feeds share one text each, so comparing with the previous text skips most of the history.
-  let previousText: string | undefined;
-  let isMatch = false;
-
   function searchCollection<C extends EntryCollection>(collection: C): Entry<C>[] {
-    const getSearchText = getters[collection];
+    const matchers = matchersByWord.map((wordMatchers): WordMatcher<C> => wordMatchers[collection]);
+    if (matchers.includes(false)) return [];
+    const predicates = matchers.filter((matcher) => typeof matcher === 'function');
     const entries: Entry<C>[] = [];
     for (const record of getRecordsOnDays(diary, collection, range).reverse()) {
-      const text = getSearchText(record);
-      if (text !== previousText) isMatch = words.every((word) => text.includes(word));
-      previousText = text;
-      if (isMatch) entries.push(toEntry(collection, record));
+      if (predicates.every((hasWord) => hasWord(record))) entries.push(toEntry(collection, record));
       if (entries.length === limit) break;
     }
     return entries;

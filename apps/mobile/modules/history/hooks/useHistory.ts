@@ -5,7 +5,7 @@ import { hasAnyEntry } from '@/domain/streaks';
 
 import { groupByDay, type HistoryItem } from '../groupByDay';
 import { EMPTY_FILTER, searchEntries, type HistoryFilter } from '../searchEntries';
-import { createSearchTextGetters } from '../searchText';
+import type { TextCache } from '../wordMatchers';
 
 export const PAGE_ENTRY_COUNT = 60;
 
@@ -22,10 +22,10 @@ export function useHistory(): History {
   const [search, setSearch] = useState({ filter: EMPTY_FILTER, limit: PAGE_ENTRY_COUNT });
   // The field shows a keystroke first, and the list follows.
   const { filter, limit } = useDeferredValue(search);
-  const getters = useMemo(() => createSearchTextGetters(diary.triggers), [diary.triggers]);
+  const [textCache] = useState<TextCache>(() => new Map());
   const entries = useMemo(
-    () => searchEntries(diary, getters, filter, limit),
-    [diary, getters, filter, limit],
+    () => searchEntries(diary, textCache, filter, limit),
+    [diary, textCache, filter, limit],
   );
 
   return {
