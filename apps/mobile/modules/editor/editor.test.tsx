@@ -42,6 +42,16 @@ it('keeps the form when the storage write fails', async () => {
   expect(screen.getByRole('radio', { name: 'Gas' })).toBeChecked();
 });
 
+it('saves on a second attempt after a failed storage write', async () => {
+  const app = await openFilledEditor();
+  jest.spyOn(app.phone.storage, 'multiSet').mockRejectedValueOnce(new Error('disk full'));
+  await pressByRole('button', 'Save for Nora');
+
+  await pressByRole('button', 'Save for Nora');
+
+  expect(app.getDiary().symptoms).toHaveLength(1);
+});
+
 it('removes a new entry on Undo', async () => {
   const app = await openFilledEditor();
   await pressByRole('button', 'Save for Nora');
@@ -58,6 +68,24 @@ it('changes only the edited field', async () => {
   await pressByRole('button', 'Save for Nora');
 
   expect(app.getDiary().symptoms).toEqual([{ ...symptom, severity: 5 }]);
+});
+
+it('restores the previous version on Undo after an edit', async () => {
+  const { app, symptom } = await openSavedSymptom();
+  await pressByRole('radio', /^5/);
+  await pressByRole('button', 'Save for Nora');
+
+  await pressByRole('button', 'Undo');
+
+  expect(app.api.diary.getRecords('symptoms')).toEqual([symptom]);
+});
+
+it('closes after a save without a question', async () => {
+  await openFilledEditor();
+
+  await pressByRole('button', 'Save for Nora');
+
+  expect(screen.queryByText(/Discard your changes|Log a symptom/)).toBeNull();
 });
 
 it('deletes an entry without a question', async () => {

@@ -118,6 +118,16 @@ describe('clinician advice', () => {
     expect(screen.getByText('Contact Nora’s clinician today')).toBeOnTheScreen();
   });
 
+  it('no longer says saved after Undo', async () => {
+    await renderApp({ route: '/symptom' });
+    await chooseSymptom('Blood in stool');
+    await saveSymptom();
+
+    await pressByRole('button', 'Undo');
+
+    expect(screen.queryByText(/saved/i)).toBeNull();
+  });
+
   it('does not follow mild vomiting', async () => {
     await renderApp({ route: '/symptom' });
     await chooseSymptom('Vomiting', /^2/);

@@ -52,7 +52,7 @@ export function EditorScreen({
   return (
     <>
       <StackPage title={title} exitKind="close" action={deleteButton} footer={footer}>
-        <FailedSyncNotice recordId={editor.id} />
+        <FailedSyncNotice recordId={editor.id} isFormDirty={editor.isDirty} />
         {children}
       </StackPage>
       <DiscardSheet guard={editor.discardGuard} />

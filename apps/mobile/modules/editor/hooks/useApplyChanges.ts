@@ -6,6 +6,9 @@ import type { Change } from '@/domain/changes';
 import { WRITE_FAILED_MESSAGE } from '@/shared/format/errors';
 import { showToast } from '@/shared/toast/showToast';
 
+// Names no cause: `undo` rejects after a 401 as well as after a failed storage write.
+const UNDO_FAILED_MESSAGE = 'Couldn’t undo that, so the change stays.';
+
 type ApplyChanges = (changes: Change[], message: string) => Promise<boolean>;
 
 /**
@@ -18,7 +21,7 @@ export function useApplyChanges(): ApplyChanges {
     async (changes, message) => {
       try {
         const { undo } = await diary.applyChanges(changes);
-        const onUndo = (): void => void undo().catch(() => showToast(WRITE_FAILED_MESSAGE));
+        const onUndo = (): void => void undo().catch(() => showToast(UNDO_FAILED_MESSAGE));
         showToast(message, { durationMs: UNDO_TIMEOUT_MS, onUndo });
       } catch {
         showToast(WRITE_FAILED_MESSAGE);

@@ -24,10 +24,10 @@ interface EditorOptions<Values extends FieldValues, Output> {
 }
 
 export interface Editor {
-  collection: Collection;
   id: string;
   noun: string;
   isNew: boolean;
+  isDirty: boolean;
   errors: FieldErrors;
   discardGuard: DiscardGuard;
   save: () => void;
@@ -47,7 +47,8 @@ export function useEditor<Values extends FieldValues, Output>({
 }: EditorOptions<Values, Output>): Editor {
   const [id] = useState(() => record?.id ?? createId());
   const applyChanges = useApplyChanges();
-  const discardGuard = useDiscardGuard(form.formState.isDirty);
+  const { isDirty, errors } = form.formState;
+  const discardGuard = useDiscardGuard(isDirty);
   // Stays true after a successful write, so that a double tap cannot write or navigate twice.
   const isWritingRef = useRef(false);
 
@@ -71,11 +72,11 @@ export function useEditor<Values extends FieldValues, Output>({
     writeAndLeave(buildChanges(values, id), getSavedMessage(values), () => onSaved(values, id));
 
   return {
-    collection,
     id,
     noun,
     isNew: record === undefined,
-    errors: form.formState.errors,
+    isDirty,
+    errors,
     discardGuard,
     save: () => void form.handleSubmit(saveValues)(),
     remove: (changes = [{ type: 'delete', collection, id }]) =>

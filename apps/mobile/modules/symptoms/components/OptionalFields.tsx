@@ -26,7 +26,7 @@ export function OptionalFields({ control }: OptionalFieldsProps): ReactNode {
           name="durationMin"
           label="Duration"
           annotation="in minutes"
-          placeholder="25"
+          placeholder="How long it lasted"
           inputMode="numeric"
           autoFocus={isDurationAdded}
         />

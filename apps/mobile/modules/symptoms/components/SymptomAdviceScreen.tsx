@@ -17,7 +17,7 @@ export function SymptomAdviceScreen(): ReactNode {
   const finding = type === 'vomiting' ? 'Strong vomiting' : 'Blood in stool';
   return (
     <StackPage
-      title="Saved"
+      title="What to do next"
       exitKind="close"
       footer={<Button label="Got it" onPress={closeScreen} />}
     >

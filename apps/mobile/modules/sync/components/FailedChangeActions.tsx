@@ -9,6 +9,7 @@ import { showToast } from '@/shared/toast/showToast';
 
 interface FailedChangeActionsProps {
   failedChange: FailedChange;
+  isDisabled?: boolean;
   /** Called after the refused version was discarded or moved to a new id. */
   onRemoved?: () => void;
 }
@@ -16,6 +17,7 @@ interface FailedChangeActionsProps {
 /** Buttons for a wrapping row. */
 export function FailedChangeActions({
   failedChange: { id, canSaveAsNew },
+  isDisabled,
   onRemoved,
 }: FailedChangeActionsProps): ReactNode {
   const { diary } = useAppData();
@@ -43,6 +45,7 @@ export function FailedChangeActions({
         variant="secondary"
         size="small"
         className="grow"
+        isDisabled={isDisabled}
         onPress={() => void resolveFailure(canSaveAsNew ? saveAsNew : retryChange)}
       />
       <Button
@@ -50,6 +53,7 @@ export function FailedChangeActions({
         variant="secondary"
         size="small"
         className="grow"
+        isDisabled={isDisabled}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
