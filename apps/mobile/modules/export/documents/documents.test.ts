@@ -16,6 +16,7 @@ import {
   buildMilkBatch,
   buildOtherFactor,
   buildSymptom,
+  buildTrigger,
 } from '@/testing/factories';
 
 import { buildCsv } from './csv';
@@ -60,8 +61,8 @@ describe('a report', () => {
     expect(createReport({ otherFactors: [factor] }).factors).toEqual([factor]);
   });
 
-  it('has a file name with accents and no path separator', () => {
-    const report = createReport({ babies: [buildBaby({ name: 'Zoë/B' })] });
+  it('has a file name with accents and no reserved character', () => {
+    const report = createReport({ babies: [buildBaby({ name: 'Zoë/[B]' })] });
 
     expect(buildFileName(report, 'pdf')).toBe('Milktrail Zoë B 2026-12-14 to 2027-01-12.pdf');
   });
@@ -113,6 +114,17 @@ describe('the CSV', () => {
 
     expect(rows[2]).toMatchObject({ Entry: 'Bottle', Triggers: 'Dairy' });
   });
+
+  it('marks a bottle whose batch has no logged diet', () => {
+    const batch = buildMilkBatch({ expressedAt: toTimestamp('2027-01-11T12:00') });
+
+    const rows = getCsvRows({
+      milkBatches: [batch],
+      bottleFeeds: [buildBottleFeed({ batchId: batch.id })],
+    });
+
+    expect(rows[1]).toMatchObject({ Entry: 'Bottle', Triggers: 'Diet not logged' });
+  });
 });
 
 describe('the PDF', () => {
@@ -141,6 +153,29 @@ describe('the PDF', () => {
     expect(getFirstPage({}, { startDate: '2026-12-01', endDate: '2026-12-31' })).toContain(
       'Signals cover Nov 2, 2026 – Dec 31, 2026',
     );
+  });
+
+  it('continues the trigger table on page two after 12 rows', () => {
+    const triggers = [...'ABCDEFGHIJKLM'].map((letter) => buildTrigger({ name: `Food ${letter}` }));
+    const meals = [buildMeal({ triggerIds: triggers.map(({ id }) => id) })];
+
+    const [firstPage, laterPages] = getHtml({ triggers, meals }).split('<div class="new-page">');
+
+    expect(firstPage.match(/<td>Food \w<\/td>/g)).toHaveLength(12);
+    expect(firstPage).toContain('continues on the next page with 1 more trigger');
+    expect(laterPages).toContain('<td>Food M</td>');
+  });
+
+  it('says how many bottles of unknown source the signals leave out', () => {
+    expect(getFirstPage({ bottleFeeds: [buildBottleFeed()] })).toContain(
+      'Left out: 1 bottle of unknown source.',
+    );
+  });
+
+  it('keeps a note’s line break, accent and emoji', () => {
+    const note = 'Zoë cried\nall night 😴';
+
+    expect(getHtml({ symptoms: [buildSymptom({ note })] })).toContain(note);
   });
 
   it('escapes markup in the user’s text', () => {

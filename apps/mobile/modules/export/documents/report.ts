@@ -69,6 +69,6 @@ export function formatBottleTriggers({ diary }: Report, bottle: BottleFeed): str
 
 /** Without the characters that a file system or a file URI reserves. */
 export function buildFileName({ baby, range }: Report, extension: string): string {
-  const name = baby.name.replace(/[\\/:*?"<>|#%\s]+/g, ' ').trim();
+  const name = baby.name.replace(/[\\/:*?"<>|#%[\]{}^`\s]+/g, ' ').trim();
   return `Milktrail ${name} ${range.startDate} to ${range.endDate}.${extension}`;
 }

@@ -6,10 +6,11 @@ import type { CalendarDate, FoodItem, Meal, OtherFactor, Symptom } from '@/domai
 import { formatVolume, type VolumeUnit } from '@/domain/volume';
 import { getSymptomLabel, NURSING_SIDE_LABELS, OTHER_FACTOR_LABELS } from '@/shared/diary/labels';
 import { formatDateWithYear, formatShortDate, formatTime } from '@/shared/format/dates';
-import { formatDuration } from '@/shared/format/quantities';
+import { formatCount, formatDuration } from '@/shared/format/quantities';
 
 import { ENTRY_LABELS } from '../entryLabels';
 import { formatBottleTriggers, formatFoodTriggers, type Report } from '../report';
+import { formatDateRange } from './dateRange';
 import { markup, type Html } from './html';
 
 function joinParts(...parts: (string | false | null | undefined)[]): string {
@@ -31,15 +32,21 @@ function describeSymptom(report: Report, symptom: Symptom): string {
     `severity ${symptom.severity} of 5`,
     symptom.durationMin !== null && formatDuration(symptom.durationMin),
     factor && `possibly other cause (${OTHER_FACTOR_LABELS[factor.type].toLowerCase()})`,
-    symptom.note,
+    symptom.photoIds.length > 0 && `${formatCount(symptom.photoIds.length, 'photo')} in the app`,
   );
+}
+
+interface EntryDescription {
+  details: string;
+  triggers?: string;
+  note?: string;
 }
 
 function describeEntry(
   report: Report,
   { collection, record }: Entry,
   unit: VolumeUnit,
-): { details: string; triggers?: string } {
+): EntryDescription {
   switch (collection) {
     case 'meals':
       return { details: describeMeal(record), triggers: formatFoodTriggers(report, record.foods) };
@@ -49,7 +56,7 @@ function describeEntry(
         triggers: formatFoodTriggers(report, record.foods),
       };
     case 'symptoms':
-      return { details: describeSymptom(report, record) };
+      return { details: describeSymptom(report, record), note: record.note };
     case 'nursingFeeds':
       return {
         details: joinParts(NURSING_SIDE_LABELS[record.side], formatDuration(record.minutes)),
@@ -74,8 +81,10 @@ function describeEntry(
 }
 
 function describeFactor({ type, startDate, endDate, note }: OtherFactor): string {
-  const end = endDate === null ? 'ongoing' : formatDateWithYear(endDate);
-  const dates = formatDateWithYear(startDate) + (endDate === startDate ? '' : ` – ${end}`);
+  const dates =
+    endDate === null
+      ? `${formatDateWithYear(startDate)} – ongoing`
+      : formatDateRange({ startDate, endDate });
   return joinParts(OTHER_FACTOR_LABELS[type], dates, note);
 }
 
@@ -84,16 +93,23 @@ export function buildFactorList({ factors }: Report): Html {
   return markup`<h2>Other factors</h2>${factors.length > 0 ? items : markup`<p class="muted">None logged in this range.</p>`}`;
 }
 
+function buildEntryRow(
+  { collection, occurredAt }: Entry,
+  { details, triggers, note }: EntryDescription,
+): Html {
+  const cells = triggers
+    ? markup`<td>${details}</td><td>${triggers}</td>`
+    : markup`<td colspan="2">${details}${note ? markup`<div class="note">${note}</div>` : ''}</td>`;
+  return markup`<tr class="${collection === 'symptoms' && 'emphasis'}"><td>${formatTime(occurredAt)}</td><td>${ENTRY_LABELS[collection]}</td>${cells}</tr>`;
+}
+
 /** Each day is a table with its own header, because iOS does not repeat one across pages. */
 export function buildDiaryTables(report: Report, unit: VolumeUnit): Html {
   const rowsByDate = new Map<CalendarDate, Html[]>();
   for (const entry of report.entries) {
     const date = toCalendarDate(entry.occurredAt);
     const rows = rowsByDate.get(date) ?? [];
-    const { details, triggers = '' } = describeEntry(report, entry, unit);
-    rows.push(
-      markup`<tr class="${entry.collection === 'symptoms' && 'emphasis'}"><td>${formatTime(entry.occurredAt)}</td><td>${ENTRY_LABELS[entry.collection]}</td><td>${details}</td><td>${triggers}</td></tr>`,
-    );
+    rows.push(buildEntryRow(entry, describeEntry(report, entry, unit)));
     rowsByDate.set(date, rows);
   }
   const tables = [...rowsByDate].map(

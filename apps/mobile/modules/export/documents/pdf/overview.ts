@@ -8,6 +8,7 @@ import { formatDateWithYear, formatShortDate } from '@/shared/format/dates';
 import { formatCount } from '@/shared/format/quantities';
 
 import type { Report } from '../report';
+import { formatDateRange } from './dateRange';
 import { markup, type Html } from './html';
 
 const MAX_LISTED_DATE_COUNT = 8;
@@ -54,7 +55,7 @@ export function buildOverview(report: Report): Html {
   const facts: [string, string][] = [
     [`Born ${formatDateWithYear(baby.birthDate)}`, formatAge(baby.birthDate, createdDate)],
     ['Feeding', formatFeedingModes(report)],
-    ['Range', `${formatDateWithYear(range.startDate)} – ${formatDateWithYear(range.endDate)}`],
+    ['Range', formatDateRange(range)],
     ['Days logged', `${loggedDayCount} of ${dayCount}`],
   ];
   return markup`
