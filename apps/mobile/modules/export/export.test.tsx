@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildMeal } from '@/testing/factories';
-import { pressByRole, renderApp } from '@/testing/renderApp';
+import { buildBaby, buildId, buildMeal, buildOtherFactor, buildSymptom } from '@/testing/factories';
+import { fillPicker, pressByRole, renderApp } from '@/testing/renderApp';
 
 function renderExport(options) {
   return renderApp({ route: '/export', records: { meals: [buildMeal()] }, ...options });
@@ -46,6 +46,46 @@ it('says when the file cannot be created', async () => {
   await pressByRole('button', 'Share PDF');
 
   expect(screen.getByText(/Couldn’t create the file/)).toBeOnTheScreen();
+});
+
+it('reports no failed export when only the badge write fails', async () => {
+  const app = await renderExport();
+  jest.spyOn(app.phone.storage, 'multiSet').mockRejectedValue(new Error('disk full'));
+
+  await pressByRole('button', 'Share PDF');
+
+  expect(screen.queryByText(/Couldn’t create the file/)).toBeNull();
+  expect(screen.getByText(/Couldn’t save your badge/)).toBeOnTheScreen();
+});
+
+it('exports the chosen twin', async () => {
+  const twin = buildBaby({ id: buildId(), name: 'Zoë', birthDate: '2026-10-02' });
+  const symptoms = [buildSymptom({ babyId: twin.id, note: 'Red cheeks' })];
+  const app = await renderExport({ records: { babies: [buildBaby(), twin], symptoms } });
+  await pressByRole('radio', /Zoë/);
+
+  await pressByRole('button', 'Share PDF');
+
+  expect(app.services.documentSharing.sharePdf).toHaveBeenCalledWith(
+    expect.stringContaining('Zoë'),
+    expect.stringContaining('Red cheeks'),
+  );
+});
+
+it('exports a range that holds only an other factor', async () => {
+  await renderExport({ records: { otherFactors: [buildOtherFactor()] } });
+
+  expect(screen.getByRole('button', { name: 'Share PDF' })).toBeEnabled();
+});
+
+it('refuses a PDF of more than a year', async () => {
+  await renderExport();
+  await pressByRole('button', /Start date/);
+
+  await fillPicker('2026-01-01T12:00:00Z');
+
+  expect(screen.getByText(/A PDF covers up to one year/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Share PDF' })).toBeDisabled();
 });
 
 it('says when the range has no entries', async () => {

@@ -3,6 +3,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 
+import { ANALYSIS_PERIOD_DAYS } from '@/domain/signals';
 import { BabyField } from '@/modules/babies';
 import { UpgradeSheet, usePlan } from '@/modules/subscription';
 import { AppText } from '@/shared/components/AppText';
@@ -94,6 +95,8 @@ export function ExportScreen(): ReactNode {
         <AppText variant="secondary">
           {formatCount(entryCount, 'entry', 'entries')}. The file is made on your phone and includes
           your notes, but no photos.
+          {format === 'pdf' &&
+            ` Its signals cover the ${ANALYSIS_PERIOD_DAYS} days up to the end date.`}
         </AppText>
       </Section>
       {isUpgradeOpen && <UpgradeSheet feature="export" onClose={() => setIsUpgradeOpen(false)} />}

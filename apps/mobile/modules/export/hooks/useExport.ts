@@ -8,6 +8,7 @@ import { useSelectedBaby } from '@/modules/babies';
 import { useServices } from '@/services/ServicesContext';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
 import { useNow } from '@/shared/hooks/useNow';
+import { showToast } from '@/shared/toast/showToast';
 
 import { buildCsv } from '../documents/csv';
 import { buildPdfHtml } from '../documents/pdf';
@@ -15,10 +16,12 @@ import { buildFileName, buildReport, type Report } from '../documents/report';
 
 const DEFAULT_DAY_COUNT = 30;
 
-/** A day fills about half a page, and the phone lays out the whole document in memory. */
+/** A full day fills about a page, and the phone lays out the whole document in memory. */
 const PDF_MAX_DAY_COUNT = 366;
 
-export type ExportFormat = 'pdf' | 'csv';
+const BADGE_FAILED_MESSAGE = 'Couldn’t save your badge. It will come with your next export.';
+
+type ExportFormat = 'pdf' | 'csv';
 
 interface Export {
   control: Control<{ babyId: string }>;
@@ -39,8 +42,12 @@ export function getRecentRange(dayCount: number, now: Date): DateRange {
   return { startDate: addDays(endDate, 1 - dayCount), endDate };
 }
 
+function countEntries({ entries, factors }: Report): number {
+  return entries.length + factors.length;
+}
+
 function findRangeProblem(report: Report, format: ExportFormat): string | undefined {
-  if (report.entries.length === 0) return 'Nothing was logged on these days. Choose other dates.';
+  if (countEntries(report) === 0) return 'Nothing was logged on these days. Choose other dates.';
   if (format === 'pdf' && report.dayCount > PDF_MAX_DAY_COUNT) {
     return 'A PDF covers up to one year. Choose fewer days, or CSV.';
   }
@@ -65,13 +72,7 @@ export function useExport(): Export {
     [diary, baby, range, now],
   );
 
-  const sharing = useAsyncAction(async () => {
-    if (!report) return;
-    const fileName = buildFileName(report, format);
-    if (format === 'pdf')
-      await documentSharing.sharePdf(fileName, buildPdfHtml(report, volumeUnit));
-    else await documentSharing.shareCsv(fileName, buildCsv(report));
-
+  const awardExportBadge = async (): Promise<void> => {
     if (findBadge(diary, 'first_export')) return;
     const earnedAt = clock.getNow().toISOString();
     await appData.diary.applyChanges([
@@ -81,6 +82,16 @@ export function useExport(): Export {
         record: { id: createId(), code: 'first_export', earnedAt },
       },
     ]);
+  };
+
+  const sharing = useAsyncAction(async () => {
+    if (!report) return;
+    const fileName = buildFileName(report, format);
+    if (format === 'pdf')
+      await documentSharing.sharePdf(fileName, buildPdfHtml(report, volumeUnit));
+    else await documentSharing.shareCsv(fileName, buildCsv(report));
+    // The file is already shared, so a failed badge write must not read as a failed export.
+    await awardExportBadge().catch(() => showToast(BADGE_FAILED_MESSAGE));
   });
 
   return {
@@ -89,7 +100,7 @@ export function useExport(): Export {
     setRange,
     format,
     setFormat,
-    entryCount: report?.entries.length ?? 0,
+    entryCount: report ? countEntries(report) : 0,
     rangeProblem: report && findRangeProblem(report, format),
     share: () => void sharing.run(),
     isSharing: sharing.isPending,
