@@ -44,6 +44,4 @@ class PhotoView(APIView):
         if photo is None:
             raise NotFound
         with photo.file.open() as file:
-            return HttpResponse(
-                file.read(), content_type="image/jpeg", headers={"Cache-Control": "no-store"}
-            )
+            return HttpResponse(file.read(), content_type="image/jpeg")
