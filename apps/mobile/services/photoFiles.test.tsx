@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import { buildId } from '@/testing/factories';
 
@@ -87,3 +87,17 @@ it('deletes all photos of one user only', async () => {
   expect(await photoFiles.getPhotoUri(deleted.userId, deleted.photoId)).toBeNull();
   expect(await photoFiles.getPhotoUri(kept.userId, kept.photoId)).not.toBeNull();
 });
+
+it.each(['Camera', 'ImagePicker', 'ImageManipulator'])(
+  'deletes the temporary copies in the %s cache with all photos',
+  async (directoryName) => {
+    const directory = new Directory(Paths.cache, directoryName);
+    directory.create();
+    const temporaryCopy = new File(directory, 'rash.jpg');
+    temporaryCopy.write('jpeg bytes');
+
+    await photoFiles.deleteAllPhotos(buildId());
+
+    expect(temporaryCopy.exists).toBe(false);
+  },
+);

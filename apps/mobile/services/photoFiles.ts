@@ -9,6 +9,9 @@ declare global {
   }
 }
 
+/** Where the camera, the image picker and the image manipulator leave their copies of a photo. */
+const IMAGE_CACHE_DIRECTORY_NAMES = ['Camera', 'ImagePicker', 'ImageManipulator'];
+
 function getPhotoDirectory(userId: string): Directory {
   return new Directory(Paths.document, 'photos', userId);
 }
@@ -54,7 +57,9 @@ export const photoFiles: PhotoFiles = {
   },
 
   async deleteAllPhotos(userId) {
-    const directory = getPhotoDirectory(userId);
-    if (directory.exists) directory.delete();
+    const caches = IMAGE_CACHE_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name));
+    for (const directory of [getPhotoDirectory(userId), ...caches]) {
+      if (directory.exists) directory.delete();
+    }
   },
 };

@@ -21,6 +21,7 @@ export interface PhotoFiles {
   /** Appends the file to `form` as the multipart field `fieldName`. */
   appendPhoto(form: FormData, fieldName: string, userId: string, photoId: string): Promise<void>;
   deletePhoto(userId: string, photoId: string): Promise<void>;
+  /** Also deletes the temporary copies that remain in the cache. */
   deleteAllPhotos(userId: string): Promise<void>;
 }
 
