@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { Tone } from '@/domain/records';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 import type { Glyph } from '@/shared/icons/types';
 import { getSoftColorName } from '@/shared/theme/palettes';
 import { useColors } from '@/shared/theme/ThemeScope';
@@ -34,6 +35,7 @@ export function Notice({
   role,
   children,
 }: NoticeProps): ReactNode {
+  useAnnouncement(role && [title, message].filter(Boolean).join('. '));
   const style = { backgroundColor: useColors()[getSoftColorName(tone)] };
   const content = (
     <View className="flex-row items-center gap-2.5">
@@ -68,7 +70,7 @@ export function Notice({
     );
   }
   return (
-    <View role={role} aria-live={role && 'polite'} style={style} className={NOTICE_CLASS_NAME}>
+    <View role={role} style={style} className={NOTICE_CLASS_NAME}>
       {content}
       {children ? <View className="flex-row flex-wrap gap-2 pb-1">{children}</View> : null}
     </View>

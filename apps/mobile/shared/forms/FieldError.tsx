@@ -4,15 +4,17 @@ import { View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 
 interface FieldErrorProps {
   message?: string;
 }
 
 export function FieldError({ message }: FieldErrorProps): ReactNode {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <View role="alert" aria-live="polite" className="flex-row gap-1.5">
+    <View role="alert" className="flex-row gap-1.5">
       <View className="pt-px">
         <Icon glyph={CircleAlert} color="rose" size={16} />
       </View>
