@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -22,6 +22,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
+    Keyboard.dismiss();
     sheetRef.current?.show();
   }, []);
 
@@ -29,6 +30,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
     <ActionSheet
       ref={sheetRef}
       gestureEnabled
+      // No sheet has a text input, and this handler takes a closing iOS keyboard for an open one.
+      keyboardHandlerEnabled={false}
       animated={!isMotionReduced}
       defaultOverlayOpacity={0.5}
       onClose={onClose}
@@ -42,7 +45,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
     >
       <ScrollView keyboardShouldPersistTaps="handled">
         <ThemeScope themeName={themeName}>
-          <View className="gap-4 px-4 pb-4 pt-3">
+          <View className="gap-4 px-4 pb-4 pt-3" onAccessibilityEscape={onClose}>
             {title ? (
               <AppText role="heading" variant="heading" className="text-center">
                 {title}

@@ -1,6 +1,7 @@
 import { toast, useToaster } from '@backpackapp-io/react-native-toast';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { AppText } from '@/shared/components/AppText';
@@ -31,33 +32,33 @@ export function ToastHost(): ReactNode {
   };
 
   return (
-    <Animated.View
-      key={visibleToast.id}
-      entering={FadeInDown.duration(180)}
+    <KeyboardStickyView
       style={{ position: 'absolute', left: 14, right: 14, bottom: clearance - 8 }}
     >
-      <ThemeScope themeName="dark">
-        <View
-          role="status"
-          className="min-h-[52px] flex-row items-center rounded-field border border-border bg-muted pl-4"
-        >
-          <AppText variant="control" className="flex-1 py-2 pr-4">
-            {visibleToast.message}
-          </AppText>
-          {visibleToast.onPress && (
-            <Pressable
-              role="button"
-              onPress={handleUndo}
-              className="justify-center self-stretch px-4 active:opacity-60"
-            >
-              <AppText variant="control" weight="bold" color="primary">
-                Undo
-              </AppText>
-            </Pressable>
-          )}
-        </View>
-      </ThemeScope>
-      {toastId !== touchableToastId && <View className="absolute inset-0" collapsable={false} />}
-    </Animated.View>
+      <Animated.View key={visibleToast.id} entering={FadeInDown.duration(180)}>
+        <ThemeScope themeName="dark">
+          <View
+            role="status"
+            className="min-h-[52px] flex-row items-center rounded-field border border-border bg-muted pl-4"
+          >
+            <AppText variant="control" className="flex-1 py-2 pr-4">
+              {visibleToast.message}
+            </AppText>
+            {visibleToast.onPress && (
+              <Pressable
+                role="button"
+                onPress={handleUndo}
+                className="justify-center self-stretch px-4 active:opacity-60"
+              >
+                <AppText variant="control" weight="bold" color="primary">
+                  Undo
+                </AppText>
+              </Pressable>
+            )}
+          </View>
+        </ThemeScope>
+        {toastId !== touchableToastId && <View className="absolute inset-0" collapsable={false} />}
+      </Animated.View>
+    </KeyboardStickyView>
   );
 }
