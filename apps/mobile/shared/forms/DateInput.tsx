@@ -30,6 +30,8 @@ export function DateInput({
   const { DatePicker } = useServices();
   const now = useNow();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // After travel to the west `minimumDate` can be tomorrow, and the picker throws on min > max.
+  const isMinimumValid = minimumDate !== undefined && minimumDate <= toCalendarDate(now);
   const handleConfirm = (pickedDate: Date): void => {
     setIsPickerOpen(false);
     onChange(toCalendarDate(pickedDate));
@@ -48,7 +50,7 @@ export function DateInput({
           mode="date"
           title={label}
           initialValue={value ? getStartOfDay(value) : now}
-          minimumDate={minimumDate ? getStartOfDay(minimumDate) : undefined}
+          minimumDate={isMinimumValid ? getStartOfDay(minimumDate) : undefined}
           maximumDate={now}
           onConfirm={handleConfirm}
           onCancel={() => setIsPickerOpen(false)}
