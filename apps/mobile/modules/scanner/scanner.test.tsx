@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import * as ImagePicker from 'expo-image-picker';
 
-import { buildTrigger } from '@/testing/factories';
+import { buildTrigger, NOW } from '@/testing/factories';
 import { pressByRole, renderApp } from '@/testing/renderApp';
 
 import { createFakeTextRecognition } from '../../../../dev/mobile/fakeTextRecognition';
@@ -78,6 +78,17 @@ it('offers the library and Settings when the camera is denied', async () => {
 
   expect(screen.getByRole('button', { name: 'Choose from library' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+});
+
+it('reads a denied camera permission again on returning to the foreground', async () => {
+  const refreshPermission = jest.fn();
+  useCameraPermissions.mockReturnValue([{ status: 'denied' }, jest.fn(), refreshPermission]);
+  const app = await renderApp({ route: '/meal' });
+  await pressByRole('button', /Scan label/);
+
+  await app.setClock(NOW);
+
+  expect(refreshPermission).toHaveBeenCalled();
 });
 
 it('explains a denied photo library', async () => {

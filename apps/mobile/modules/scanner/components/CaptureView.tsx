@@ -1,6 +1,6 @@
 import { PermissionStatus, useCameraPermissions } from 'expo-camera';
-import { useState, type ReactNode } from 'react';
-import { Linking } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState, Linking } from 'react-native';
 
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -27,9 +27,16 @@ interface CaptureViewProps {
 }
 
 export function CaptureView({ reading, onClose }: CaptureViewProps): ReactNode {
-  const [permission] = useCameraPermissions({ request: true });
+  const [permission, , refreshPermission] = useCameraPermissions({ request: true });
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const isDenied = permission?.status === PermissionStatus.DENIED;
+
+  // Android keeps the app running while the user allows the camera in Settings.
+  useEffect(() => {
+    if (!isDenied) return;
+    const subscription = AppState.addEventListener('change', () => void refreshPermission());
+    return () => subscription.remove();
+  }, [isDenied, refreshPermission]);
 
   if (!isDenied && !hasCameraFailed) {
     return (
