@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -52,6 +53,7 @@ export function PhotoViewer({
       onRequestClose={onClose}
     >
       <ThemeScope themeName="dark" className="flex-1 bg-background">
+        <StatusBar style="light" />
         <View className="flex-1" style={{ paddingTop: top, paddingBottom: bottom }}>
           <ScreenHeader title={title} exitKind="close" onExit={onClose} action={removeButton} />
           <ScrollView
