@@ -59,6 +59,8 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    // The app is in English only, so a phone set to a right-to-left language must not mirror it.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-mlkit-ocr', { iosEngine: 'vision' }],
     [

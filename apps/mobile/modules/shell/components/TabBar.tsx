@@ -46,7 +46,9 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactNode {
       onPress={onPress}
       className="flex-1 items-center justify-center gap-0.5 active:opacity-60"
     >
+      {/* Android loses the radius of a flattened view that later gets a background. */}
       <View
+        collapsable={false}
         className={twMerge(
           'h-8 w-[52px] items-center justify-center rounded-[14px]',
           isSelected ? 'bg-primarySoft' : 'bg-transparent',
