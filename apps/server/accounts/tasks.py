@@ -1,5 +1,6 @@
 from datetime import timedelta
 from typing import Literal
+from uuid import UUID
 
 from celery import shared_task
 from django.core.mail import send_mail
@@ -41,10 +42,16 @@ def send_link_mail(email: str, purpose: Literal["sign_in", "confirmation"]) -> N
 
 @shared_task
 def erase_deleted_accounts() -> None:
-    for user in User.objects.exclude(deleted_at=None):
-        # Files go first: if storage fails, the row remains and the next run tries again.
-        erase_user_files(user_id=user.id)
-        user.delete()
+    """Enqueue one task per account, so that a failing one does not hold back the others."""
+    for user_id in User.objects.exclude(deleted_at=None).values_list("id", flat=True):
+        erase_deleted_account.delay(user_id)
+
+
+@shared_task
+def erase_deleted_account(user_id: UUID) -> None:
+    # Files go first: if storage fails, the row remains and the next run tries again.
+    erase_user_files(user_id=user_id)
+    User.objects.filter(id=user_id).delete()
 
 
 @shared_task

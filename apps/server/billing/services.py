@@ -26,6 +26,10 @@ def redeem_receipt(*, user: User, receipt: str) -> User:
 
     with transaction.atomic():
         user = lock_user(user)
+        # A deleted account releases its purchase at once, so that its owner can restore it.
+        Purchase.objects.filter(
+            transaction_id=verified.transaction_id, user__deleted_at__isnull=False
+        ).delete()
         purchase, _ = Purchase.objects.get_or_create(
             transaction_id=verified.transaction_id, defaults={"user": user}
         )

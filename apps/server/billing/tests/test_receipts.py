@@ -62,6 +62,13 @@ def test_transaction_belongs_to_one_account(api_client, other_client):
     assert get_error(verify_receipt(api_client)) == (400, "receipt_refused")
 
 
+def test_transaction_of_a_deleted_account_can_be_restored(api_client, other_client):
+    verify_receipt(other_client)
+    other_client.delete("/account")
+
+    assert verify_receipt(api_client).status_code == 200
+
+
 def test_default_verifier_refuses_the_fake_receipt(api_client, settings):
     settings.RECEIPT_VERIFIER = "billing.verifiers.refuse_receipt"
 
