@@ -1,6 +1,6 @@
 import type { Change } from './changes';
 import type { Diary } from './diary';
-import { findCustomTriggerMatches, type KeywordSource } from './keywords';
+import { containsTrigger, type KeywordSource } from './keywords';
 import { FOOD_TRIGGERS_MAX_COUNT, FOODS_MAX_COUNT } from './limits';
 import type { Favorite, FoodItem, Meal, SolidFeed } from './records';
 import { normalizeText } from './text';
@@ -27,8 +27,7 @@ function createNameMatcher(trigger: KeywordSource): NameMatcher {
   return (name) => {
     let key = keyByName.get(name);
     if (key === undefined) {
-      const matches = findCustomTriggerMatches(name, trigger);
-      key = matches.some((match) => match.presence === 'contains') ? normalizeText(name) : null;
+      key = containsTrigger(name, trigger) ? normalizeText(name) : null;
       keyByName.set(name, key);
     }
     return key;

@@ -14,13 +14,18 @@ function definePreset(
 
 /** Common custom triggers. The name counts as a keyword, so no list repeats it. */
 export const TRIGGER_PRESETS: readonly TriggerPreset[] = [
-  definePreset('Oats', 'sprout', 'teal', 'oatmeal, porridge, granola, muesli, oatly, cheerios'),
+  definePreset(
+    'Oats',
+    'sprout',
+    'teal',
+    'oatmeal, porridge, granola, muesli, flapjack, oatly, cheerios',
+  ),
   definePreset('Rice', 'soup', 'slate', 'risotto, sushi, congee, pilaf, paella, biryani, mochi'),
   definePreset(
     'Beef',
     'beef',
     'rose',
-    'steak, veal, brisket, burger, hamburger, cheeseburger, meatball, meatloaf, bolognese, pastrami',
+    'steak, veal, brisket, burger, hamburger, cheeseburger, meatball, meatloaf, bolognese, spag bol, pastrami',
   ),
   definePreset(
     'Chicken',
@@ -38,13 +43,13 @@ export const TRIGGER_PRESETS: readonly TriggerPreset[] = [
     'Tomato',
     'cherry',
     'rose',
-    'ketchup, marinara, passata, salsa, pico de gallo, bolognese, pizza, lasagna, gazpacho',
+    'ketchup, marinara, passata, salsa, pico de gallo, bolognese, spag bol, pizza, lasagna, gazpacho',
   ),
   definePreset(
     'Citrus',
     'citrus',
     'amber',
-    'orange, lemon, lime, grapefruit, mandarin, clementine, tangerine, lemonade, marmalade',
+    'orange, lemon, lime, grapefruit, mandarin, clementine, tangerine, satsuma, oj, lemonade, marmalade',
   ),
   definePreset(
     'Chocolate',
@@ -56,8 +61,8 @@ export const TRIGGER_PRESETS: readonly TriggerPreset[] = [
     'Caffeine',
     'coffee',
     'amber',
-    `coffee, espresso, latte, cappuccino, americano, flat white, mocha, cold brew, black tea,
-    green tea, matcha, chai, cola, energy drink`,
+    `coffee, espresso, latte, cappuccino, americano, flat white, mocha, cold brew, tea,
+    earl grey, matcha, chai, cola, coke, pepsi, energy drink, red bull`,
   ),
   definePreset('Coconut', 'leaf', 'blue', 'copra, mct oil, macaroon, pina colada, laksa'),
   definePreset(

@@ -1,15 +1,11 @@
-import { BADGE_CODES } from '@/domain/records';
 import { BUILT_IN_TRIGGER_BY_CODE } from '@/domain/triggers';
-import { buildId, buildMeal, buildTrigger, NOW } from '@/testing/factories';
+import { buildMeal, buildTrigger } from '@/testing/factories';
 import { buildOatPorridgeRecords, buildTriggers } from '@/testing/triggerFactories';
 
 import { expect, scene } from '../../../e2e/harness/screenshots';
 
 const ALL_SIZES = { variants: ['small', 'large-text'] };
 const LONG_NAME = 'Cruciferous vegetables, cooked';
-
-// Already earned, so that no badge banner covers a screenshot.
-const badges = BADGE_CODES.map((code) => ({ id: buildId(), code, earnedAt: NOW }));
 
 function pressButton(page, name) {
   return page.getByRole('button', { name }).click();
@@ -37,14 +33,14 @@ function buildFilledRecords() {
     { ...citrus, icon: 'citrus', tone: 'rose' },
     buildTrigger({ name: 'Beef', icon: 'beef', tone: 'rose', isArchived: true }),
   ];
-  return { triggers, meals, symptoms, badges };
+  return { triggers, meals, symptoms };
 }
 
 scene('trigger editor', async ({ page, phone, capture }) => {
-  const meals = Object.entries({ Latte: 17, 'Iced coffee': 5, 'Decaf espresso': 1 }).flatMap(
+  const meals = Object.entries({ Latte: 17, 'Iced coffee': 5, 'Espresso cake': 1 }).flatMap(
     ([name, count]) => Array.from({ length: count }, () => buildMeal({ name })),
   );
-  await phone.openApp({ route: '/triggers', records: { meals, badges } });
+  await phone.openApp({ route: '/triggers', records: { meals } });
   await expect(page.getByText('Wondering about a food?')).toBeVisible();
   await capture('trigger-list-empty');
 
@@ -66,7 +62,7 @@ scene('trigger editor', async ({ page, phone, capture }) => {
   await capture('trigger-editor-keyword-error', { isFullLength: true });
 
   await keywordField.clear();
-  await page.getByRole('checkbox', { name: /Decaf espresso/ }).click();
+  await page.getByRole('checkbox', { name: /Espresso cake/ }).click();
   await capture('trigger-editor-matches', { ...ALL_SIZES, isFullLength: true });
 
   await phone.goOffline();

@@ -11,6 +11,9 @@ it.each([
   ['Oats', ['granola'], 'gluten-free granola'],
   ['Caffeine', ['black tea'], 'BLACK TEAS'],
   ['Caffeine', ['latte'], 'oat latte'],
+  ['Caffeine', ['latte'], 'latte and decaf tea'],
+  ['Coffee', [], 'decaf coffee'],
+  ['Chicken', [], 'chicken with vegan mayo'],
   ['Peppers', ['jalapeño'], 'jalapenos'],
   ['Tomato', [], 'tomatoes'],
   ['Chili', [], 'chilies'],
@@ -37,6 +40,13 @@ it.each([
   ['Apple', [], 'pineapple'],
   ['Cow protein', ['milk'], 'almond milk'],
   ['Legumes', ['bean'], 'vanilla beans'],
+  ['Caffeine', ['latte'], 'decaf oat latte'],
+  ['Caffeine', ['coffee'], 'coffee (decaf)'],
+  ['Caffeine', ['tea'], 'peppermint tea'],
+  ['Chicken', [], 'vegan chicken'],
+  ['Beef', ['burger'], 'Beyond burger'],
+  ['Beef', ['meatball'], 'turkey meatballs'],
+  ['Oats', ['porridge'], 'rice porridge'],
   ['???', [], 'what???'],
 ])('does not match %s with keywords %j in %j', (name, keywords, text) => {
   expect(findCustomTriggerMatches(text, buildTrigger({ name, keywords }))).toEqual([]);

@@ -1,4 +1,4 @@
-export { findCustomTriggerMatches, findKeywordMatches } from './matcher';
+export { containsTrigger, findCustomTriggerMatches, findKeywordMatches } from './matcher';
 export type { KeywordMatch, KeywordSource, Presence } from './matcher';
 export { groupMatchesByTrigger, splitTextByMatches } from './matchGroups';
 export type { MatchGroup, TextSegment } from './matchGroups';

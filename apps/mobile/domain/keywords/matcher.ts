@@ -8,6 +8,7 @@ import { findPhrases } from './phraseTrie';
 import { hasStatedRecipe } from './recipes';
 import { getKeywordKey, tokenizeText, type Token } from './tokens';
 import { BUILT_IN_VOCABULARIES } from './vocabulary/builtIn';
+import { CLAIMS_BY_TRIGGER_KEY } from './vocabulary/customClaims';
 import { EMPTY_VOCABULARY } from './vocabulary/types';
 import { findWarningIndexes } from './warnings';
 import { repairWords } from './wordRepair';
@@ -45,7 +46,8 @@ function getCustomLexicon(trigger: KeywordSource): Lexicon {
     const hasWord = (keyword: string): boolean => getKeywordKey(keyword) !== '';
     const names = [trigger.name.trim()].filter(hasWord);
     const foods = trigger.keywords.filter(hasWord);
-    lexicon = buildLexicon({ [trigger.id]: { ...EMPTY_VOCABULARY, names, foods } });
+    const claims = CLAIMS_BY_TRIGGER_KEY.get(getKeywordKey(trigger.name)) ?? [];
+    lexicon = buildLexicon({ [trigger.id]: { ...EMPTY_VOCABULARY, names, foods, claims } });
     lexiconByTrigger.set(trigger, lexicon);
   }
   return lexicon;
@@ -104,4 +106,9 @@ export function findKeywordMatches(
 /** The matches that `findKeywordMatches` returns for `trigger`, without matching the others. */
 export function findCustomTriggerMatches(text: string, trigger: KeywordSource): KeywordMatch[] {
   return matchLexicon(text, tokenizeText(text), getCustomLexicon(trigger));
+}
+
+/** Whether `text` has a match of `trigger` that is not under a "may contain" warning. */
+export function containsTrigger(text: string, trigger: KeywordSource): boolean {
+  return findCustomTriggerMatches(text, trigger).some(({ presence }) => presence === 'contains');
 }

@@ -2,7 +2,7 @@ import {
   ANIMAL_FREE_CLAIMS,
   DAIRY_EGG_DISHES,
   DAIRY_EGG_GLUTEN_DISHES,
-  PLAIN_CAKES,
+  DAIRY_EGG_EXCLUSIONS,
 } from './dishes';
 import { combinePhrases, splitPhrases } from './phraseLists';
 import { EMPTY_VOCABULARY, type Vocabulary } from './types';
@@ -12,19 +12,20 @@ export const EGG_VOCABULARY: Vocabulary = {
   names: ['egg'],
   derivatives: splitPhrases(`albumen, albumin, ovalbumin, ovomucoid, ovomucin, ovoglobulin,
     ovotransferrin, lysozyme, livetin, vitellin, e1105`),
-  foods: splitPhrases(`yolk, omelet, omelette, huevos`),
+  foods: splitPhrases(`yolk, omelet, omelette, huevos, eggy`),
   dishes: [
     ...splitPhrases(`shakshuka, mayonnaise, mayo, aioli, salad cream, tartar sauce,
       thousand island, coleslaw, potato salad, tuna salad, meringue, pavlova, macaron, macaroon,
-      nougat, lemon curd, challah, fried rice, pad thai, meatloaf, crab cake`),
+      nougat, lemon curd, challah, fried rice, pad thai, meatloaf, meatball, crab cake,
+      spanish tortilla, coronation chicken, swiss roll, pad see ew`),
     ...DAIRY_EGG_DISHES,
     ...DAIRY_EGG_GLUTEN_DISHES,
   ],
-  claims: [...ANIMAL_FREE_CLAIMS, 'eggless'],
+  claims: [...ANIMAL_FREE_CLAIMS, 'eggless', 'egg less'],
   exclusions: [
     ...splitPhrases(`egg plant, egg replacer, flax egg, chia egg, chocolate egg, easter egg,
-      fish egg, milk albumin, tofu omelet, danish blue, waffle fries, pancake syrup`),
-    ...PLAIN_CAKES,
+      fish egg, milk albumin, tofu omelet, danish blue, custard cream`),
+    ...DAIRY_EGG_EXCLUSIONS,
   ],
 };
 
@@ -40,7 +41,7 @@ export const FISH_VOCABULARY: Vocabulary = {
     roe`),
   dishes: splitPhrases(`sushi, sashimi, poke, ceviche, dashi, nam pla, worcestershire,
     worcester sauce, caesar, nicoise, puttanesca, kedgeree, taramasalata, imitation crab,
-    crab stick, pad thai`),
+    crab stick, pad thai, california roll`),
   crossContacts: ['seafood'],
   claims: [...ANIMAL_FREE_CLAIMS, 'vegetarian'],
   exclusions: [

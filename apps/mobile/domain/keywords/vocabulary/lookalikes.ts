@@ -40,15 +40,28 @@ export const LOOKALIKES_BY_KEYWORD: Record<string, string[]> = {
   ],
   nut: [
     ...combinePhrases('butter, coco, kola, monkey, pea, shea, soy, tiger, corn, grape', 'nut'),
-    'nut meg',
+    ...splitPhrases('nut meg, ginger nut, crunchy nut'),
   ],
   bean: combinePhrases(
     'cacao, carob, cocoa, coffee, espresso, jelly, locust, tonka, vanilla',
     'bean',
   ),
-  tea: combinePhrases('chamomile, fennel, fruit, ginger, herbal, mint, peppermint, rooibos', 'tea'),
+  tea: [
+    ...combinePhrases(
+      `camomile, chamomile, fennel, fenugreek, fruit, ginger, herbal, lactation, mint, nursing,
+      peppermint, raspberry leaf, redbush, rich, rooibos`,
+      'tea',
+    ),
+    'tea cake',
+  ],
   steak: combinePhrases('cauliflower, ham, pork, salmon, swordfish, tofu, tuna', 'steak'),
-  burger: combinePhrases('bean, chicken, fish, salmon, tofu, turkey, vegan, veggie', 'burger'),
+  burger: combinePhrases(
+    'bean, chicken, fish, lamb, pork, salmon, tofu, turkey, vegan, veggie',
+    'burger',
+  ),
+  meatball: combinePhrases('chicken, lamb, pork, turkey, veggie', 'meatball'),
+  beef: ['beef tomato'],
+  porridge: combinePhrases('buckwheat, cornmeal, millet, quinoa, rice', 'porridge'),
   rice: combinePhrases('broccoli, cauliflower', 'rice'),
   chicken: ['chicken of the sea', 'chicken of the woods', 'chicken fried steak'],
   orange: combinePhrases('orange', 'pepper, bell pepper, pekoe, roughy'),

@@ -10,7 +10,8 @@ export const SOY_VOCABULARY: Vocabulary = {
     textured vegetable protein, soynut, okara, kinako`),
   foods: splitPhrases(`tofu, bean curd, tempeh, edamame, miso, natto, yuba, tamari, shoyu`),
   dishes: splitPhrases(`teriyaki, hoisin, ponzu, gochujang, doenjang, black bean sauce,
-    liquid aminos, lo mein, chow mein, fried rice, bulgogi, impossible burger`),
+    liquid aminos, lo mein, chow mein, fried rice, bulgogi, impossible burger,
+    impossible whopper, pad see ew, stir fry, kung pao`),
   crossContacts: ['hydrolyzed vegetable protein', 'hydrolysed vegetable protein'],
   exclusions: [
     ...combinePhrases(OTHER_LECITHIN_SOURCES, 'lecithin, lecithine, seed lecithin, oil lecithin'),
@@ -29,7 +30,8 @@ export const TREE_NUT_VOCABULARY: Vocabulary = {
   derivatives: splitPhrases(`almond, brazil nut, cashew, chestnut, filbert, hazelnut, cobnut,
     hickory nut, macadamia, pecan, pine nut, pinenut, pignoli, pistachio, walnut, treenut`),
   dishes: splitPhrases(`marzipan, frangipane, praline, gianduja, nougat, nutella, amaretti,
-    macaron, baklava, pesto, romesco, dukkah, korma, waldorf, trail mix`),
+    macaron, baklava, pesto, romesco, dukkah, korma, waldorf, trail mix,
+    ferrero rocher, kinder bueno, bakewell`),
   exclusions: splitPhrases(
     `ground nut oil, water chestnut, chestnut mushroom, coconut (tree nut, tree nut (coconut)`,
   ),
@@ -41,7 +43,7 @@ export const PEANUT_VOCABULARY: Vocabulary = {
   derivatives: splitPhrases('groundnut, ground nut oil, monkey nut, pea nut, arachis, goober'),
   foods: ['pb'],
   dishes: splitPhrases(`pbj, satay, pad thai, kung pao, gado gado, bamba, snickers, reese's,
-    trail mix`),
+    trail mix, crunchy nut`),
   claims: ['nut free'],
   crossContacts: ['mixed nuts'],
 };
