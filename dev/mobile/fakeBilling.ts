@@ -16,7 +16,7 @@ export function createFakeBilling(options: FakeBillingOptions = {}): Billing {
   return {
     async getStatus() {
       if (getOutcome() === 'unavailable') return { isAvailable: false };
-      return { isAvailable: true, priceLabel: '$4.99' };
+      return { isAvailable: true, priceLabel: '$4.99 a month' };
     },
 
     async purchase() {

@@ -60,6 +60,14 @@ describe('purchase', () => {
     expect(screen.getByText('Active until Feb 11, 2027')).toBeOnTheScreen();
   });
 
+  it('takes the billing period from the price label', async () => {
+    const getStatus = async () => ({ isAvailable: true, priceLabel: '£39 a year' });
+
+    await renderApp({ route: '/subscription', services: { billing: { getStatus } } });
+
+    expect(screen.getByRole('button', { name: 'Get Pro for £39 a year' })).toBeOnTheScreen();
+  });
+
   it('starts one purchase on a double tap', async () => {
     const purchase = jest.fn(async () => null);
     await renderSubscription({ ...createFakeBilling(), purchase });

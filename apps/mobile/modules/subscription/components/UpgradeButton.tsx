@@ -11,7 +11,7 @@ interface UpgradeButtonProps {
   onPress: () => void;
 }
 
-/** The purchase button with the store's price, or the reason why there is none. */
+/** The purchase button with the store's price and billing period, or the reason why there is none. */
 export function UpgradeButton(props: UpgradeButtonProps): ReactNode {
   const { status, reload } = useBillingStatus();
   if (status === 'loading') return <Button {...props} label="Checking the price" isLoading />;
@@ -24,5 +24,5 @@ export function UpgradeButton(props: UpgradeButtonProps): ReactNode {
     );
   }
   if (!status.isAvailable) return <PurchaseNotice kind="unavailable" />;
-  return <Button {...props} label={`Get Pro for ${status.priceLabel} a month`} />;
+  return <Button {...props} label={`Get Pro for ${status.priceLabel}`} />;
 }
