@@ -8,7 +8,7 @@ const DEFAULT_SUGGESTION_COUNT = 5;
 const RECENT_MEALS_SCAN_MAX_COUNT = 200;
 const MONTH_PREFIX_LENGTH = 'YYYY-MM'.length;
 
-export type FoodCollection = 'meals' | 'solidFeeds';
+export type SuggestionSource = 'meals' | 'solidFeeds';
 type FoodEntry = Meal | SolidFeed;
 
 /** The foods of one month's entries. A save invalidates the index of its own month only. */
@@ -88,7 +88,7 @@ function dropDeletedTags(foods: readonly FoodItem[], diary: Diary): FoodItem[] {
 }
 
 /** Indexes every month now, so that no later keystroke has to. Call it when an editor opens. */
-export function prepareFoodSuggestions(diary: Diary, collection: FoodCollection): void {
+export function prepareFoodSuggestions(diary: Diary, collection: SuggestionSource): void {
   for (const monthEntries of splitByMonth(diary[collection])) getMonthIndex(monthEntries);
 }
 
@@ -98,7 +98,7 @@ export function prepareFoodSuggestions(diary: Diary, collection: FoodCollection)
  */
 export function suggestFoods(
   diary: Diary,
-  collection: FoodCollection,
+  collection: SuggestionSource,
   query: string,
   maxCount = DEFAULT_SUGGESTION_COUNT,
 ): FoodItem[] {

@@ -32,9 +32,7 @@ const favorites = [
     foods: [buildFood({ name: LONG_NAME, triggerIds: [dairy.id, gluten.id, treeNuts.id] })],
   }),
 ];
-// Without it, the badge's celebration would cover the header.
-const badges = [{ id: buildId(), code: 'first_log', earnedAt: meals[2].eatenAt }];
-const records = { triggers: [oats], meals, favorites, badges };
+const records = { triggers: [oats], meals, favorites };
 
 scene('first meal', async ({ page, phone, capture }) => {
   await phone.openApp({ route: '/meal' });
@@ -74,7 +72,7 @@ scene('saved meal', async ({ page, phone, capture }) => {
   const meal = buildMeal({ name: LONG_NAME, foods, eatenAt: '2027-01-12T12:30:00.000Z' });
   await phone.openApp({
     route: `/meal?id=${meal.id}`,
-    records: { triggers: [oats, tomato], meals: [meal], badges },
+    records: { triggers: [oats, tomato], meals: [meal] },
   });
   await page.getByLabel('Food name').last().fill('Tofu and egg');
   await expect(page.getByText('Add Egg?')).toBeVisible();

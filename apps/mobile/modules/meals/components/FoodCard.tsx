@@ -3,6 +3,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { SuggestionSource } from '@/domain/foodSuggestions';
 import { useLabelScanner } from '@/modules/scanner';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
@@ -10,7 +11,6 @@ import { IconButton } from '@/shared/components/IconButton';
 
 import { useChooseTags } from '../hooks/useChooseTags';
 import { FoodInputs } from './FoodInputs';
-import type { SuggestionSource } from './FoodSuggestions';
 import { FoodTags } from './FoodTags';
 
 interface FoodCardProps {

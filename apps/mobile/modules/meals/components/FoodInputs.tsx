@@ -3,6 +3,7 @@ import { useController, useFormContext } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
 import { buildCopiedDraft } from '@/domain/foodDrafts';
+import type { SuggestionSource } from '@/domain/foodSuggestions';
 import type { FoodItem } from '@/domain/records';
 import { useUsableTriggers } from '@/modules/triggers';
 import { FieldError } from '@/shared/forms/FieldError';
@@ -10,7 +11,7 @@ import { TextBox } from '@/shared/forms/TextBox';
 
 import type { FoodsFormValues } from '../foodsSchema';
 import { useInheritedName } from '../hooks/useInheritedName';
-import { FoodSuggestions, type SuggestionSource } from './FoodSuggestions';
+import { FoodSuggestions } from './FoodSuggestions';
 
 interface FoodInputsProps {
   index: number;

@@ -3,14 +3,12 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useDiary } from '@/data';
-import { suggestFoods } from '@/domain/foodSuggestions';
+import { suggestFoods, type SuggestionSource } from '@/domain/foodSuggestions';
 import type { FoodItem } from '@/domain/records';
 import { buildTriggerIndex } from '@/domain/triggers';
 import { AppText } from '@/shared/components/AppText';
 import { ChipScroller } from '@/shared/components/ChipScroller';
 import { Icon } from '@/shared/components/Icon';
-
-export type SuggestionSource = 'meals' | 'solidFeeds';
 
 interface FoodSuggestionsProps {
   source: SuggestionSource;

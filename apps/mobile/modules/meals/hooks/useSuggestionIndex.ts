@@ -1,9 +1,7 @@
 import { useEffect } from 'react';
 
 import { useDiary } from '@/data';
-import { prepareFoodSuggestions } from '@/domain/foodSuggestions';
-
-import type { SuggestionSource } from '../components/FoodSuggestions';
+import { prepareFoodSuggestions, type SuggestionSource } from '@/domain/foodSuggestions';
 
 /** Indexes past foods after the first paint, so that the first keystroke does not wait for it. */
 export function useSuggestionIndex(source: SuggestionSource): void {
