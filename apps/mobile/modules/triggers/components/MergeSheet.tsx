@@ -24,6 +24,7 @@ interface MergeSheetProps {
 function describeMerge(source: Trigger, target: MergeTarget, useCount: number): string {
   const keywordText =
     'code' in target ? 'Its keywords won’t be kept.' : `Its keywords move to ${target.name}.`;
+  if (useCount === 0) return `${source.name} will be removed. ${keywordText}`;
   return `${formatCount(useCount, 'food')} will be tagged ${target.name} instead, and ${source.name} will be removed. ${keywordText}`;
 }
 

@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -6,6 +7,7 @@ import { useCollection } from '@/data';
 import { BUILT_IN_TRIGGERS } from '@/domain/triggers';
 import { Chip, ChipGroup } from '@/shared/components/Chip';
 import { TRIGGER_GLYPHS } from '@/shared/diary/triggerGlyphs';
+import type { Glyph } from '@/shared/icons/types';
 
 import { useTriggerCreation } from '../hooks/useTriggerCreation';
 import { useUsableTriggers } from '../hooks/useUsableTriggers';
@@ -39,6 +41,13 @@ export function TriggerChips({ selectedIds, onToggle }: TriggerChipsProps): Reac
     ...toggledIds,
   ]);
 
+  const getRestrictionGlyph = (triggerId: string): Glyph | undefined => {
+    if (usableIds.includes(triggerId)) return undefined;
+    return customTriggers.some(({ id, isArchived }) => id === triggerId && isArchived)
+      ? Archive
+      : Lock;
+  };
+
   const toggleTrigger = (triggerId: string): void => {
     setToggledIds([...toggledIds, triggerId]);
     onToggle(triggerId);
@@ -54,7 +63,7 @@ export function TriggerChips({ selectedIds, onToggle }: TriggerChipsProps): Reac
             role="checkbox"
             label={name}
             glyph={TRIGGER_GLYPHS[icon]}
-            trailingGlyph={usableIds.includes(id) ? undefined : Lock}
+            trailingGlyph={getRestrictionGlyph(id)}
             isSelected={selectedIds.includes(id)}
             onPress={() => toggleTrigger(id)}
           />
