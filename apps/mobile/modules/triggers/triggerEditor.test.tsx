@@ -4,6 +4,7 @@ import * as backTagging from '@/domain/backTagging';
 import { BUILT_IN_TRIGGER_BY_CODE } from '@/domain/triggers';
 import { buildMeal, buildTrigger } from '@/testing/factories';
 import { pressByRole, renderApp } from '@/testing/renderApp';
+import { flushPromises } from '@/testing/testPhone';
 import { buildOatPorridgeRecords } from '@/testing/triggerFactories';
 
 async function openNewTrigger(options) {
@@ -19,6 +20,14 @@ function typeText(label, text) {
 async function typeKeywords(text) {
   await pressByRole('button', 'Add keywords');
   await typeText('New keywords', text);
+}
+
+/** Unlike `pressByRole`, runs no query first, during which the search's debounce could elapse. */
+function pressElement(element) {
+  return act(async () => {
+    fireEvent.press(element);
+    await flushPromises();
+  });
 }
 
 function listTaggedMealNames(app) {
@@ -157,6 +166,31 @@ describe('back-tagging', () => {
     await pressByRole('button', 'Save and tag 30 foods');
 
     expect(screen.getByRole('button', { name: 'Oats' })).toHaveTextContent(/30 foods tagged.*High/);
+  });
+
+  it('tags the matches of a preset that is saved before its search starts', async () => {
+    const app = await openNewTrigger({ records: { meals: buildMeals('Porridge', 'Toast') } });
+    const saveButton = screen.getByRole('button', { name: 'Save trigger' });
+    fireEvent.press(screen.getByRole('button', { name: 'Oats' }));
+
+    await pressElement(saveButton);
+
+    expect(screen.getByText('Oats saved, 1 food tagged')).toBeOnTheScreen();
+    expect(listTaggedMealNames(app)).toEqual(['Porridge']);
+  });
+
+  it('keeps a cleared group untagged when saving right after a new keyword', async () => {
+    const app = await openNewTrigger({ records: { meals: buildMeals('Oat bar', 'Granola') } });
+    await typeText('Trigger name', 'Oats');
+    await pressByRole('checkbox', /Oat bar once/);
+    await pressByRole('button', 'Add keywords');
+    const saveButton = screen.getByRole('button', { name: 'Save trigger' });
+    fireEvent.changeText(screen.getByLabelText('New keywords'), 'granola');
+
+    await pressElement(saveButton);
+
+    expect(screen.getByText('Oats saved, 1 food tagged')).toBeOnTheScreen();
+    expect(listTaggedMealNames(app)).toEqual(['Granola']);
   });
 
   it('tags only the selected groups', async () => {

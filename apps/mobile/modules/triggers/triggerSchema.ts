@@ -1,3 +1,4 @@
+import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { addKeywords, findTriggerByName } from '@/domain/customTriggers';
@@ -23,6 +24,8 @@ export interface TriggerFormValues {
 }
 
 export type TriggerFields = Pick<CustomTrigger, 'name' | 'icon' | 'tone' | 'keywords'>;
+
+export type TriggerForm = UseFormReturn<TriggerFormValues, unknown, TriggerFields>;
 
 export function buildTriggerSchema(
   customTriggers: readonly CustomTrigger[],

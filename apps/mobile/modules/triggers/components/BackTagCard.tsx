@@ -8,7 +8,7 @@ import { Card } from '@/shared/components/Card';
 import { SelectionMark } from '@/shared/components/SelectionMark';
 import { formatCount } from '@/shared/format/quantities';
 
-import { countGroupFoods, type BackTagging } from '../hooks/useBackTagging';
+import { countGroupFoods, type BackTagSelection } from '../hooks/useBackTagging';
 
 const INITIAL_ROW_COUNT = 8;
 const PAGE_ROW_COUNT = 40;
@@ -36,7 +36,7 @@ function BackTagRow({ group, isSelected, onPress }: BackTagRowProps): ReactNode 
   );
 }
 
-export function BackTagCard({ groups, selectedGroups, toggleGroups }: BackTagging): ReactNode {
+export function BackTagCard({ groups, selectedGroups, toggleGroups }: BackTagSelection): ReactNode {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   if (groups === null) return null;
   if (groups.length === 0) {

@@ -7,7 +7,7 @@ import { IconButton } from '@/shared/components/IconButton';
 import { FieldError } from '@/shared/forms/FieldError';
 import { TextBox } from '@/shared/forms/TextBox';
 
-import type { TriggerForm } from '../hooks/useBackTagging';
+import type { TriggerForm } from '../triggerSchema';
 
 const COMMIT_PATTERN = /[,;\n]/;
 

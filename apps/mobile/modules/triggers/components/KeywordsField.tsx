@@ -6,7 +6,7 @@ import { useController } from 'react-hook-form';
 import { Chip, ChipGroup } from '@/shared/components/Chip';
 import { Section } from '@/shared/components/Section';
 
-import type { TriggerForm } from '../hooks/useBackTagging';
+import type { TriggerForm } from '../triggerSchema';
 import { KeywordInput } from './KeywordInput';
 
 interface KeywordsFieldProps {

@@ -9,7 +9,7 @@ import { TRIGGER_GLYPHS } from '@/shared/diary/triggerGlyphs';
 import { getSoftColorName } from '@/shared/theme/palettes';
 import { useColors } from '@/shared/theme/ThemeScope';
 
-import type { TriggerForm } from '../hooks/useBackTagging';
+import type { TriggerForm } from '../triggerSchema';
 
 interface LookOptionProps {
   label: string;

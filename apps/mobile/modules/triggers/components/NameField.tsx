@@ -12,8 +12,8 @@ import { Notice } from '@/shared/components/Notice';
 import { FieldError } from '@/shared/forms/FieldError';
 import { TextBox } from '@/shared/forms/TextBox';
 
-import type { TriggerForm } from '../hooks/useBackTagging';
 import type { DuplicateOffer } from '../hooks/useTriggerEditor';
+import type { TriggerForm } from '../triggerSchema';
 import { TriggerTile } from './TriggerTile';
 
 interface NameFieldProps {

@@ -10,7 +10,7 @@ import { Chip, ChipGroup } from '@/shared/components/Chip';
 import { Section } from '@/shared/components/Section';
 import { TRIGGER_GLYPHS } from '@/shared/diary/triggerGlyphs';
 
-import type { TriggerForm } from '../hooks/useBackTagging';
+import type { TriggerForm } from '../triggerSchema';
 
 interface PresetPickerProps {
   form: TriggerForm;

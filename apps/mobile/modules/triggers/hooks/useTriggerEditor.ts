@@ -9,7 +9,6 @@ import type { CustomTrigger } from '@/domain/records';
 import { BUILT_IN_TRIGGERS, type Trigger } from '@/domain/triggers';
 import { useEditor, type Editor } from '@/modules/editor';
 import { useServices } from '@/services/ServicesContext';
-import { formatCount } from '@/shared/format/quantities';
 import { closeScreen } from '@/shared/navigation';
 
 import { creationListeners } from '../creationListeners';
@@ -18,14 +17,11 @@ import {
   buildTriggerSchema,
   getTriggerFormValues,
   type TriggerFields,
+  type TriggerForm,
   type TriggerFormValues,
 } from '../triggerSchema';
-import {
-  countGroupFoods,
-  useBackTagging,
-  type BackTagging,
-  type TriggerForm,
-} from './useBackTagging';
+import { formatSavedMessage, formatSaveLabel } from '../triggerText';
+import { countGroupFoods, useBackTagging, type BackTagSelection } from './useBackTagging';
 import { useUsableTriggers } from './useUsableTriggers';
 
 export interface DuplicateOffer {
@@ -36,7 +32,7 @@ export interface DuplicateOffer {
 interface TriggerEditor {
   editor: Editor;
   form: TriggerForm;
-  backTagging: BackTagging;
+  backTagging: BackTagSelection;
   saveLabel: string;
   getDuplicateOffer: (existingTrigger: Trigger) => DuplicateOffer;
 }
@@ -52,9 +48,7 @@ export function useTriggerEditor(trigger: CustomTrigger | undefined): TriggerEdi
     defaultValues: getTriggerFormValues(trigger),
   });
   const { dirtyFields } = form.formState;
-  const backTagging = useBackTagging(form, trigger);
-  const selectedFoodCount = countGroupFoods(backTagging.selectedGroups);
-  const selectedFoodsText = formatCount(selectedFoodCount, 'food');
+  const { resolveSelectedGroups, ...backTagging } = useBackTagging(form, trigger);
 
   const buildChanges = (fields: TriggerFields, id: string): Change[] => {
     const defaults = {
@@ -65,7 +59,7 @@ export function useTriggerEditor(trigger: CustomTrigger | undefined): TriggerEdi
     // The stored record is newer than `trigger` if another phone has pinned or archived it since.
     const storedTrigger = diary.triggers.find((candidate) => candidate.id === id);
     const record = { ...defaults, ...storedTrigger, ...fields, id };
-    const groupKeys = backTagging.selectedGroups.map(({ key }) => key);
+    const groupKeys = resolveSelectedGroups().map(({ key }) => key);
     return [
       { type: 'save', collection: 'triggers', record },
       ...(groupKeys.length > 0 ? buildBackTagChanges(diary, record, groupKeys) : []),
@@ -84,7 +78,7 @@ export function useTriggerEditor(trigger: CustomTrigger | undefined): TriggerEdi
     noun: 'Trigger',
     buildChanges,
     getSavedMessage: ({ name }) =>
-      selectedFoodCount > 0 ? `${name} saved, ${selectedFoodsText} tagged` : `${name} saved`,
+      formatSavedMessage(name, countGroupFoods(resolveSelectedGroups())),
     onSaved: (_fields, id) => closeWithTrigger(id),
   });
 
@@ -103,6 +97,6 @@ export function useTriggerEditor(trigger: CustomTrigger | undefined): TriggerEdi
     };
   };
 
-  const saveLabel = selectedFoodCount > 0 ? `Save and tag ${selectedFoodsText}` : 'Save trigger';
+  const saveLabel = formatSaveLabel(countGroupFoods(backTagging.selectedGroups));
   return { editor, form, backTagging, saveLabel, getDuplicateOffer };
 }
