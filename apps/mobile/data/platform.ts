@@ -15,6 +15,8 @@ export interface KeyValueStorage {
   multiRemove(keys: readonly string[]): Promise<void>;
 }
 
+export type Socket = Pick<WebSocket, 'onopen' | 'onmessage' | 'onclose' | 'send' | 'close'>;
+
 export type CancelTimer = () => void;
 
 /** The runtime facilities of the data layer. Injecting them lets it run in plain Node. */
@@ -22,7 +24,7 @@ export interface DataPlatform {
   storage: KeyValueStorage;
   createId(): string;
   setTimer(callback: () => void, delayMs: number): CancelTimer;
-  openSocket(url: string): WebSocket;
+  openSocket(url: string): Socket;
   /** Defaults to the adapter that axios selects. */
   httpAdapter?: AxiosAdapter;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { DataPlatform } from '../platform';
+import type { DataPlatform, Socket } from '../platform';
 import { Backoff } from './Backoff';
 
 const announcementSchema = z.object({ cursor: z.number() });
@@ -17,7 +17,7 @@ interface LiveSocketOptions {
 /** Listens for the server's cursor, and reconnects with backoff. */
 export class LiveSocket {
   private readonly backoff: Backoff;
-  private socket: WebSocket | undefined;
+  private socket: Socket | undefined;
 
   constructor(private readonly options: LiveSocketOptions) {
     this.backoff = new Backoff(options.platform);
