@@ -7,27 +7,15 @@ export function isDateCovered(factor: OtherFactor, date: CalendarDate): boolean 
   return factor.startDate <= date && (factor.endDate === null || date <= factor.endDate);
 }
 
-export function findCoveringFactor(
-  diary: Pick<Diary, 'otherFactors'>,
-  babyId: string,
-  date: CalendarDate,
-): OtherFactor | undefined {
-  return diary.otherFactors.find(
-    (factor) => factor.babyId === babyId && isDateCovered(factor, date),
-  );
-}
-
 /** The factor that excludes `symptom` from the statistics as "possibly other cause". */
 export function findExcludingFactor(
   diary: Pick<Diary, 'otherFactors'>,
   symptom: Symptom,
 ): OtherFactor | undefined {
-  return findCoveringFactor(diary, symptom.babyId, toCalendarDate(symptom.startedAt));
-}
-
-/** The baby's factors that have no end date, oldest first. */
-export function getOngoingFactors(diary: Diary, babyId: string): OtherFactor[] {
-  return diary.otherFactors.filter((factor) => factor.babyId === babyId && factor.endDate === null);
+  const date = toCalendarDate(symptom.startedAt);
+  return diary.otherFactors.find(
+    (factor) => factor.babyId === symptom.babyId && isDateCovered(factor, date),
+  );
 }
 
 /** Ends `factor` on `today`, or on its start date if a time zone change put that after `today`. */

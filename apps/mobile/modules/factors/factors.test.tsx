@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildBaby, buildId, buildOtherFactor } from '@/testing/factories';
 import { fillPicker, pressByRole, renderApp } from '@/testing/renderApp';
 import { buildPastFactor, getPastDate, getPastTime } from '@/testing/signalFactories';
+import { flushPromises } from '@/testing/testPhone';
 
 const ongoingFactor = buildOtherFactor({ startDate: getPastDate(2), endDate: null });
 
@@ -69,4 +70,30 @@ it('names the twin whose factor is ongoing', async () => {
   await renderApp({ records: { babies: [buildBaby(), twin], otherFactors } });
 
   expect(screen.getByText('Teething · Theo')).toBeOnTheScreen();
+});
+
+it('ends only one twin’s factor for a double tap', async () => {
+  const twin = buildBaby({ id: buildId(), name: 'Theo' });
+  const otherFactors = [ongoingFactor, { ...ongoingFactor, id: buildId(), babyId: twin.id }];
+  const app = await renderApp({ records: { babies: [buildBaby(), twin], otherFactors } });
+  const pressTopButton = () =>
+    act(async () => {
+      fireEvent.press(screen.getAllByRole('button', { name: /^End/ })[0]);
+      await flushPromises();
+    });
+
+  await pressTopButton();
+  await pressTopButton();
+
+  expect(app.getDiary().otherFactors.filter(({ endDate }) => endDate === null)).toHaveLength(1);
+});
+
+it('drops the row of an ended factor when Today loses focus', async () => {
+  await renderApp({ records: { otherFactors: [ongoingFactor] } });
+  await pressByRole('button', 'End Teething');
+
+  await pressByRole('button', 'Nurse');
+  await pressByRole('button', 'Close');
+
+  expect(screen.queryByText('Teething')).toBeNull();
 });

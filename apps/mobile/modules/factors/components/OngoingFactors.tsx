@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { useDiary } from '@/data';
+import { useCollection } from '@/data';
 import { countDaysBetween, toCalendarDate } from '@/domain/calendar';
-import { endFactor, getOngoingFactors } from '@/domain/otherFactors';
+import { endFactor } from '@/domain/otherFactors';
 import type { OtherFactor } from '@/domain/records';
 import { useApplyChanges } from '@/modules/editor';
 import { openEditor } from '@/modules/timeline';
@@ -19,17 +20,20 @@ interface OngoingFactorRowProps {
   factor: OtherFactor;
   /** Given when there are several babies. */
   babyName?: string;
+  onEnd: () => void;
 }
 
-function OngoingFactorRow({ factor, babyName }: OngoingFactorRowProps): ReactNode {
+function OngoingFactorRow({ factor, babyName, onEnd }: OngoingFactorRowProps): ReactNode {
   const applyChanges = useApplyChanges();
   const today = toCalendarDate(useNow());
   const { glyph, tone } = ENTRY_TYPES.otherFactors;
   const label = OTHER_FACTOR_LABELS[factor.type];
   const title = babyName ? `${label} · ${babyName}` : label;
-  const dayNumber = Math.max(1, countDaysBetween(factor.startDate, today) + 1);
+  const dayNumber = Math.max(1, countDaysBetween(factor.startDate, factor.endDate ?? today) + 1);
+  const isEnded = factor.endDate !== null;
 
   const ending = useAsyncAction(async () => {
+    onEnd();
     const record = endFactor(factor, today);
     await applyChanges([{ type: 'save', collection: 'otherFactors', record }], `${label} ended`);
   });
@@ -52,8 +56,9 @@ function OngoingFactorRow({ factor, babyName }: OngoingFactorRowProps): ReactNod
         </View>
       </Pressable>
       <Button
-        label="End"
-        accessibilityLabel={`End ${title}`}
+        label={isEnded ? 'Ended' : 'End'}
+        accessibilityLabel={`${isEnded ? 'Ended' : 'End'} ${title}`}
+        isDisabled={isEnded}
         variant="secondary"
         size="small"
         onPress={() => void ending.run()}
@@ -64,15 +69,25 @@ function OngoingFactorRow({ factor, babyName }: OngoingFactorRowProps): ReactNod
 
 /** Every baby's factors that have no end date, each with a button that ends it today. */
 export function OngoingFactors(): ReactNode {
-  const diary = useDiary();
-  const hasSeveralBabies = diary.babies.length > 1;
-  return diary.babies.flatMap((baby) =>
-    getOngoingFactors(diary, baby.id).map((factor) => (
-      <OngoingFactorRow
-        key={factor.id}
-        factor={factor}
-        babyName={hasSeveralBabies ? baby.name : undefined}
-      />
-    )),
+  const babies = useCollection('babies');
+  const factors = useCollection('otherFactors');
+  // A factor ended here keeps its row until Today loses focus, so a double tap cannot end the next.
+  const [endedIds, setEndedIds] = useState<string[]>([]);
+  useFocusEffect(useCallback(() => () => setEndedIds([]), []));
+
+  const shownFactors = factors.filter(
+    ({ id, endDate }) => endDate === null || endedIds.includes(id),
+  );
+  return babies.flatMap((baby) =>
+    shownFactors
+      .filter(({ babyId }) => babyId === baby.id)
+      .map((factor) => (
+        <OngoingFactorRow
+          key={factor.id}
+          factor={factor}
+          babyName={babies.length > 1 ? baby.name : undefined}
+          onEnd={() => setEndedIds([...endedIds, factor.id])}
+        />
+      )),
   );
 }
