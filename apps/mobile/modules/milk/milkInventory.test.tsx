@@ -72,6 +72,16 @@ it('restores a batch that was discarded earlier', async () => {
   expect(app.getDiary().milkBatches).toEqual([batch]);
 });
 
+it('keeps a batch discarded after a double tap in its editor', async () => {
+  const app = await renderInventory();
+  await pressByRole('button', /100 ml left/);
+
+  await pressByRole('button', 'Discard what’s left');
+  await pressByRole('button', /^(Discarded|Put back in stash)$/);
+
+  expect(app.getDiary().milkBatches).toEqual([{ ...batch, discardedAt: NOW }]);
+});
+
 it('renders only the first rows of 200 batches', async () => {
   await renderInventory({ milkBatches: Array.from({ length: 200 }, () => buildMilkBatch()) });
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useDiary, usePreferences } from '@/data';
@@ -13,6 +13,11 @@ import { useDiscardToggle } from '../hooks/useDiscardToggle';
 import { describeBalance } from '../milkText';
 import { BatchGauge } from './BatchGauge';
 
+const ACTION_LABELS = {
+  discard: { available: 'Discard what’s left', done: 'Discarded' },
+  restore: { available: 'Put back in stash', done: 'Back in stash' },
+};
+
 interface BatchStatusCardProps {
   batch: MilkBatch;
 }
@@ -23,6 +28,10 @@ export function BatchStatusCard({ batch }: BatchStatusCardProps): ReactNode {
   const toggleDiscard = useDiscardToggle(batch);
   const balance = getBatchBalance(diary, batch);
   const fedVolumeMl = getFedVolumeMl(diary, batch);
+  const availableAction = batch.discardedAt ? 'restore' : 'discard';
+  // The button keeps its first action, so that a double tap cannot reverse it.
+  const [action] = useState<keyof typeof ACTION_LABELS>(availableAction);
+  const isDone = action !== availableAction;
   return (
     <Card>
       <View className="flex-row gap-3">
@@ -38,7 +47,8 @@ export function BatchStatusCard({ batch }: BatchStatusCardProps): ReactNode {
       </View>
       {balance.status !== 'used' && (
         <Button
-          label={batch.discardedAt ? 'Put back in stash' : 'Discard what’s left'}
+          label={ACTION_LABELS[action][isDone ? 'done' : 'available']}
+          isDisabled={isDone}
           variant="secondary"
           size="small"
           onPress={toggleDiscard}

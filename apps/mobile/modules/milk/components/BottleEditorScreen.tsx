@@ -18,8 +18,8 @@ export function BottleEditorScreen(): ReactNode {
     >
       <BabyField control={control} name="babyId" />
       <VolumeField control={control} name="volume" remainingMl={selectedBalance?.remainingMl} />
-      <TimeField control={control} name="fedAt" />
       <SourceField control={control} balances={balances} />
+      <TimeField control={control} name="fedAt" />
     </EditorScreen>
   );
 }
