@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getBatchBalance } from '@/domain/milk';
 import {
@@ -15,6 +15,12 @@ const EDIT_ROUTE = `/baby?id=${BABY_ID}`;
 
 function typeName(name) {
   fireEvent.changeText(screen.getByLabelText('Baby’s name'), name);
+}
+
+async function saveSymptomWithPhoto({ phone }, babyId) {
+  const photoId = await phone.app.photos.addPhoto('file:photo.jpg');
+  await act(() => phone.saveRecord('symptoms', buildSymptom({ babyId, photoIds: [photoId] })));
+  return photoId;
 }
 
 describe('adding', () => {
@@ -137,6 +143,28 @@ describe('deleting', () => {
     expect(app.api.diary.getRecords('symptoms')).toMatchObject([{ babyId: twin.id }]);
   });
 
+  it('erases only that baby’s photos, on the phone and the server', async () => {
+    const app = await renderApp({ route: EDIT_ROUTE, records: { babies: records.babies } });
+    await saveSymptomWithPhoto(app, BABY_ID);
+    const twinPhotoId = await saveSymptomWithPhoto(app, twin.id);
+    await pressByRole('button', 'Delete baby');
+
+    await pressByRole('button', 'Delete');
+    await app.expireUndo();
+
+    expect([...app.phone.photoFileIds]).toEqual([twinPhotoId]);
+    expect([...app.api.diary.photoIds]).toEqual([twinPhotoId]);
+  });
+
+  it('does not count the baby’s bottles twice after Undo', async () => {
+    const app = await requestDelete();
+    await pressByRole('button', 'Delete');
+
+    await pressByRole('button', 'Undo');
+
+    expect(app.api.diary.getRecords('milkBatches')).toEqual([batch]);
+  });
+
   it('does not return the milk that the baby drank', async () => {
     const app = await requestDelete();
 
@@ -144,4 +172,20 @@ describe('deleting', () => {
 
     expect(getBatchBalance(app.getDiary(), app.getDiary().milkBatches[0]).remainingMl).toBe(40);
   });
+});
+
+it('moves a failed entry to the remaining twin after another phone deleted its baby', async () => {
+  const twin = buildBaby({ id: buildId(), name: 'Theo' });
+  const records = { babies: [buildBaby(), twin] };
+  const app = await renderApp({ route: '/nursing', records, isOffline: true });
+  await pressByRole('radio', 'Theo');
+  await pressByRole('button', 'Save for Theo');
+  app.api.diary.deleteRecord('babies', twin.id);
+  await app.goOnline();
+  await pressByRole('button', /Couldn’t sync/);
+
+  await pressByRole('radio', 'Nora');
+  await pressByRole('button', 'Save for Nora');
+
+  expect(app.api.diary.getRecords('nursingFeeds')).toMatchObject([{ babyId: BABY_ID }]);
 });

@@ -10,13 +10,15 @@ import { useCollection } from '@/data';
 import { Chip, ChipGroup } from '@/shared/components/Chip';
 import { Section } from '@/shared/components/Section';
 
+const DELETED_BABY_MESSAGE = 'That baby was deleted on another phone. Choose who this is for.';
+
 interface BabyFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
   onChange?: (babyId: string) => void;
 }
 
-/** Chooses the baby of an entry. It is hidden while there is only one. */
+/** Chooses the baby of an entry. It is hidden while the only baby is already chosen. */
 export function BabyField<Values extends FieldValues, Output>({
   control,
   name,
@@ -24,7 +26,8 @@ export function BabyField<Values extends FieldValues, Output>({
 }: BabyFieldProps<Values, Output>): ReactNode {
   const babies = useCollection('babies');
   const { field } = useController({ control, name });
-  if (babies.length < 2) return null;
+  const isBabyDeleted = !babies.some(({ id }) => id === field.value);
+  if (babies.length < 2 && !isBabyDeleted) return null;
 
   const selectBaby = (babyId: string): void => {
     field.onChange(babyId);
@@ -32,7 +35,7 @@ export function BabyField<Values extends FieldValues, Output>({
   };
 
   return (
-    <Section title="Which baby?">
+    <Section title="Which baby?" error={isBabyDeleted ? DELETED_BABY_MESSAGE : undefined}>
       <ChipGroup>
         {babies.map((baby) => (
           <Chip

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { useAppData, useCollection } from '@/data';
 import { AppText } from '@/shared/components/AppText';
@@ -13,12 +13,16 @@ import { Sheet } from '@/shared/components/Sheet';
 import { useSelectedBaby } from '../hooks/useSelectedBaby';
 import { BabyAvatar } from './BabyAvatar';
 
+/** On a narrower screen the avatar leaves too few letters to tell twins apart. */
+const AVATAR_MIN_WINDOW_WIDTH_PX = 360;
+
 /** Names the selected baby, and switches between babies when there are several. */
 export function BabySwitcher(): ReactNode {
   const { preferences } = useAppData();
   const babies = useCollection('babies');
   const selectedBaby = useSelectedBaby();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasAvatar = useWindowDimensions().width >= AVATAR_MIN_WINDOW_WIDTH_PX;
   if (!selectedBaby) return null;
 
   const canSwitch = babies.length > 1;
@@ -34,9 +38,13 @@ export function BabySwitcher(): ReactNode {
         aria-label={canSwitch ? `Switch baby, now ${selectedBaby.name}` : undefined}
         disabled={!canSwitch}
         onPress={() => setIsSheetOpen(true)}
-        className="min-h-11 max-w-[45%] flex-row items-center gap-2 rounded-full bg-surface pl-1.5 pr-3.5 active:opacity-60"
+        className="min-h-11 max-w-[45%] flex-row items-center gap-2 rounded-full bg-surface px-3.5 active:opacity-60"
       >
-        <BabyAvatar name={selectedBaby.name} size={32} />
+        {hasAvatar && (
+          <View className="-ml-2">
+            <BabyAvatar name={selectedBaby.name} size={32} />
+          </View>
+        )}
         <AppText variant="label" numberOfLines={1} className="shrink">
           {selectedBaby.name}
         </AppText>
