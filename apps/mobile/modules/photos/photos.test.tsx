@@ -49,6 +49,24 @@ it('explains a file that is no image', async () => {
   expect(screen.getByText(/Couldn’t add that file/)).toBeOnTheScreen();
 });
 
+it('attaches the photos that follow an unreadable file', async () => {
+  await openEditor();
+
+  await chooseFiles('notes.pdf', '1.jpg');
+
+  expect(screen.getByRole('button', { name: 'View photo 1' })).toBeOnTheScreen();
+});
+
+it('does not blame a file when the camera fails to open', async () => {
+  await openEditor();
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  ImagePicker.launchCameraAsync.mockRejectedValue(new Error('No camera'));
+
+  await pressByRole('button', 'Take a photo');
+
+  expect(screen.getByText(/Couldn’t open the camera/)).toBeOnTheScreen();
+});
+
 it('still saves the symptom after a file was refused', async () => {
   const app = await openEditor();
   await chooseFiles('notes.pdf');
