@@ -61,7 +61,7 @@ const pressRadio = (page, name) => page.getByRole('radio', { name }).click();
 scene('nursing editor', async ({ page, phone, capture }) => {
   const nursingFeeds = [buildNursingFeed({ startedAt: getPastTime(0, 12.5), minutes: 20 })];
   await phone.openApp({ route: '/nursing', records: { nursingFeeds } });
-  await expect(page.getByText('Last fed 2 h ago')).toBeVisible();
+  await expect(page.getByText('Last nursed 2 h ago')).toBeVisible();
   await capture('nursing-editor', ALL_SIZES);
 });
 
@@ -69,6 +69,22 @@ scene('first nursing feed with twins', async ({ page, phone, capture }) => {
   await phone.openApp({ route: '/nursing', records: { babies } });
   await pressRadio(page, twin.name);
   await capture('nursing-editor-twins', { variants: ['small'] });
+});
+
+scene('baby deleted on another phone', async ({ page, phone, capture }) => {
+  const account = await phone.openApp({ route: '/nursing', records: { babies } });
+  await pressRadio(page, twin.name);
+  await account.request('DELETE', `/babies/${twin.id}`);
+  await expect(page.getByText('That baby was deleted')).toBeVisible();
+  await capture('nursing-editor-deleted-baby');
+});
+
+scene('bottle with no bag chosen', async ({ page, phone, capture }) => {
+  await phone.openApp({ route: '/bottle', records: buildInventory() });
+  await pressRadio(page, /^60 ml$/);
+  await pressButton(page, 'Save for Nora');
+  await expect(page.getByText('Choose a bag, or Unknown source.')).toBeVisible();
+  await capture('bottle-editor-no-source', { variants: ['small'] });
 });
 
 scene('pump editor', async ({ page, phone, capture }) => {
@@ -148,6 +164,10 @@ scene('ongoing factors', async ({ page, phone, capture }) => {
   await phone.openApp({ records: { babies, otherFactors, symptoms: [buildSymptom()] } });
   await expect(page.getByRole('button', { name: 'End Teething' })).toBeVisible();
   await capture('factor-ongoing', ALL_SIZES);
+
+  await pressButton(page, 'End Teething');
+  await expect(page.getByRole('button', { name: 'Ended Teething' })).toBeVisible();
+  await capture('factor-ended', { variants: ['small'] });
 });
 
 scene('babies', async ({ page, phone, capture }) => {

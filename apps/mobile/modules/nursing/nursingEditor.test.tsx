@@ -29,6 +29,14 @@ it.each([
   expect(app.getDiary().nursingFeeds[1]).toMatchObject({ side, minutes: 14, startedAt: NOW });
 });
 
+it('shows the time since the last nursing feed', async () => {
+  const nursingFeeds = [buildNursingFeed({ startedAt: EARLIER_TODAY })];
+
+  await renderApp({ route: '/nursing', records: { nursingFeeds } });
+
+  expect(screen.getByText('Last nursed 3 h ago')).toBeOnTheScreen();
+});
+
 it('suggests from the chosen twin’s last feed', async () => {
   const app = await renderWithTwins();
   await pressByRole('radio', 'Theo');

@@ -27,7 +27,7 @@ function LastFeedNotice({ feed }: LastFeedNoticeProps): ReactNode {
   const { glyph, tone } = ENTRY_TYPES.nursingFeeds;
   const timeAgo = formatTimeAgo(feed.startedAt, useNow()).toLowerCase();
   const summary = `${NURSING_SIDE_LABELS[feed.side]} · ${formatDuration(feed.minutes)}`;
-  return <Notice tone={tone} glyph={glyph} title={`Last fed ${timeAgo}`} message={summary} />;
+  return <Notice tone={tone} glyph={glyph} title={`Last nursed ${timeAgo}`} message={summary} />;
 }
 
 export function NursingEditorScreen(): ReactNode {
