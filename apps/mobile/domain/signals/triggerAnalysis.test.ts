@@ -69,6 +69,12 @@ describe('noBaselineReason', () => {
     expect(computeDairyStat({ ...records, otherFactors }).noBaselineReason).toBe(expectedReason);
   });
 
+  it('is few_logged_days when only half of four logged days have an exposure', () => {
+    const records = buildComparedDays({ exposed: [1, 2], unexposed: [0, 2] });
+
+    expect(computeDairyStat(records).noBaselineReason).toBe('few_logged_days');
+  });
+
   it('is pending_days while the interval of the third non-exposure day is open', () => {
     const { meals } = buildComparedDays({ exposed: [0, 6], unexposed: [0, 2] });
 

@@ -14,6 +14,7 @@ import { computeRelativeRate } from './statistics';
 import type { Exposure, NoBaselineReason, TriggerStat } from './types';
 
 const CONFOUNDING_MIN_SHARE = 0.8;
+const EXPOSED_MOST_DAYS_MIN_SHARE = 0.75;
 
 /** What the analyses of one baby's triggers have in common. Every list is ascending by time. */
 export interface AnalysisContext {
@@ -41,9 +42,11 @@ function findNoBaselineReason(
   if (nonExposureDayCount === loggedDays.length) return 'other_factors';
   const excludedNonExposureDayCount =
     excludedIntakeDays.length - findFirstTimeByDay(excludedIntakeDays, exposureTimesMs).size;
-  return nonExposureDayCount + excludedNonExposureDayCount >= MIN_BASELINE_DAY_COUNT
-    ? 'other_factors'
-    : 'exposed_most_days';
+  if (nonExposureDayCount + excludedNonExposureDayCount >= MIN_BASELINE_DAY_COUNT) {
+    return 'other_factors';
+  }
+  const exposureDayShare = 1 - nonExposureDayCount / loggedDays.length;
+  return exposureDayShare >= EXPOSED_MOST_DAYS_MIN_SHARE ? 'exposed_most_days' : 'few_logged_days';
 }
 
 /** `exposures` includes those just before the period, which only link symptoms. */

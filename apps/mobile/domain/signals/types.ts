@@ -36,6 +36,8 @@ export type Evidence = 'no_baseline' | 'strong' | 'suggestive' | 'weak';
 export type NoBaselineReason =
   /** The trigger is in nearly every logged day. */
   | 'exposed_most_days'
+  /** The diary has too few logged days of either kind. */
+  | 'few_logged_days'
   /** Other factors cover the days that could be compared. */
   | 'other_factors'
   /** There are enough non-exposure days, but their lag intervals have not ended yet. */

@@ -20,7 +20,9 @@ export function LabeledBar({ label, value, fraction, color }: LabeledBarProps): 
         <AppText variant="control" weight="medium" className="shrink">
           {label}
         </AppText>
-        <AppText variant="control">{value}</AppText>
+        <AppText variant="control" className="shrink-0">
+          {value}
+        </AppText>
       </View>
       <ProgressBar fraction={fraction} color={color} />
     </View>

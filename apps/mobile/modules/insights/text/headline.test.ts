@@ -47,6 +47,12 @@ describe('getHeadline', () => {
     expect(title).toBe('Mucus in stool was 4.0× as common after dairy');
   });
 
+  it('quotes a custom symptom type, which can be plural', () => {
+    const { title } = getHeadline(computeStat([8, 10], [4, 20]), 'Hives');
+
+    expect(title).toBe('“Hives” was 4.0× as common after dairy');
+  });
+
   it('suggests the filter when most days have symptoms either way', () => {
     const { explanation } = getHeadline(computeStat([9, 10], [18, 20]), null);
 

@@ -1,4 +1,5 @@
 import { MIN_EXPOSURE_COUNT, type NoBaselineReason, type TriggerStat } from '@/domain/signals';
+import { isBuiltInSymptomType } from '@/domain/symptoms';
 import { getSymptomLabel } from '@/shared/diary/labels';
 import { getSignalText } from '@/shared/diary/signalText';
 
@@ -15,6 +16,8 @@ export interface Headline {
 const NO_BASELINE_EXPLANATIONS: Record<NoBaselineReason, (name: string) => string> = {
   exposed_most_days: (name) =>
     `Nearly every logged day had ${name}, so there are too few days without to compare with.`,
+  few_logged_days: (name) =>
+    `There are too few logged days so far, with ${name} or without. Keep logging as usual.`,
   other_factors: () =>
     'Other factors, such as teething or a vaccine, cover the days that could be compared.',
   pending_days: (name) => `The days without ${name} are too recent to count. Check back tomorrow.`,
@@ -30,7 +33,11 @@ export function explainMissingComparison(stat: TriggerStat): string | null {
 }
 
 function formatSubject(symptomType: string | null): string {
-  return symptomType === null ? 'Symptoms were' : `${getSymptomLabel(symptomType)} was`;
+  if (symptomType === null) return 'Symptoms were';
+  // A custom type can be plural, as "Hives" is; quoted, it takes a singular verb.
+  return isBuiltInSymptomType(symptomType)
+    ? `${getSymptomLabel(symptomType)} was`
+    : `“${symptomType}” was`;
 }
 
 function describeLowSignal(stat: TriggerStat, symptomType: string | null): Headline {

@@ -42,11 +42,19 @@ function describeDays({ insights }: TriggerReport): MethodStep {
   };
 }
 
+/** A later `lagInterval` is the best of three, which the user must know to judge it. */
+function explainLagSelection({ lagInterval }: TriggerStat): string {
+  const { nursing } = REACTION_WINDOW_BY_SOURCE;
+  return lagInterval.startHours > nursing.startHours
+    ? ' We tried each of the three days after an exposure, and this one stood out most. Trying three gives luck more chances, so we ask for more evidence.'
+    : '';
+}
+
 function describeShares({ stat, symptomType }: TriggerReport): MethodStep {
   const name = formatInlineName(stat.trigger.name);
   return {
     title: `See which days were followed by ${getSymptomNoun(symptomType)}`,
-    explanation: `On days with ${name}, we look ${formatLagInterval(stat.lagInterval)} after the first exposure. On days without, we look at the same hours, to keep it fair. The newest days wait until those hours are over or a symptom appears.`,
+    explanation: `On days with ${name}, we look ${formatLagInterval(stat.lagInterval)} after the first exposure. On days without, we look at the same hours, to keep it fair. The newest days wait until those hours are over or a symptom appears.${explainLagSelection(stat)}`,
     result: `Days with ${name}: ${formatDayShare(stat.exposureShare)}\nDays without: ${formatDayShare(stat.nonExposureShare)}`,
   };
 }
@@ -68,7 +76,9 @@ function formatComparison(stat: TriggerStat): string {
 
 function describeComparison({ stat }: TriggerReport): MethodStep {
   const hasZeroBaseline =
-    stat.signal !== 'insufficient' && stat.nonExposureShare.symptomDayCount === 0;
+    stat.signal !== 'insufficient' &&
+    stat.exposureShare.symptomDayCount > 0 &&
+    stat.nonExposureShare.symptomDayCount === 0;
   const zeroNote = hasZeroBaseline
     ? ' We can’t divide by zero, so “none” counts as about half a day and no “×” is shown.'
     : '';

@@ -17,14 +17,6 @@ export function CoverageNotes({ analysis: { baby, insights } }: CoverageNotesPro
   const hasStats = insights.stats.length > 0;
   return (
     <>
-      {hasStats && insights.symptomTypeCounts.length === 0 && (
-        <Notice
-          tone="slate"
-          glyph={ENTRY_TYPES.symptoms.glyph}
-          title="No symptoms to compare"
-          message="If you notice one, log it and these signals will update."
-        />
-      )}
       {hasStats && insights.unreachedMealsReason !== null && (
         <Notice
           tone="slate"

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { openEditor } from '@/modules/timeline';
 import { Button } from '@/shared/components/Button';
@@ -7,11 +8,15 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import { explainUnreachedMeals, UNREACHED_MEALS_TITLE } from '../../text/unreachedMeals';
 import type { Analysis } from '../../types';
 
+/** On a shorter screen, the regular mascot pushes the button under the tab bar. */
+const REGULAR_SIZE_MIN_WINDOW_HEIGHT = 640;
+
 interface EmptyInsightsProps {
   analysis: Analysis;
 }
 
 export function EmptyInsights({ analysis: { baby, insights } }: EmptyInsightsProps): ReactNode {
+  const size = useWindowDimensions().height < REGULAR_SIZE_MIN_WINDOW_HEIGHT ? 'small' : 'regular';
   const reason = insights.unreachedMealsReason;
   const action =
     reason === 'no_batch_bottles' ? (
@@ -23,6 +28,7 @@ export function EmptyInsights({ analysis: { baby, insights } }: EmptyInsightsPro
     return (
       <EmptyState
         pose="search"
+        size={size}
         title={UNREACHED_MEALS_TITLE}
         message={explainUnreachedMeals(reason, baby.name)}
       >
@@ -33,6 +39,7 @@ export function EmptyInsights({ analysis: { baby, insights } }: EmptyInsightsPro
   return (
     <EmptyState
       pose="search"
+      size={size}
       title="Log meals and symptoms for a week to see patterns"
       message={
         insights.loggedDayCount > 0

@@ -83,6 +83,16 @@ describe('Insights', () => {
     expect(screen.getByText('3 days left out for other factors')).toBeVisible();
   });
 
+  it('says that other factors leave out every logged symptom', async () => {
+    await renderInsights({
+      meals: [buildPastMeal(2, 8)],
+      symptoms: [buildPastSymptom(1, 14)],
+      otherFactors: [buildPastFactor(1)],
+    });
+
+    expect(screen.getByText(/Every symptom you logged is on a day with/)).toBeVisible();
+  });
+
   it('counts the bottles of unknown source', async () => {
     await renderInsights({ bottleFeeds: [buildBottleFeed(), buildBottleFeed()] });
 

@@ -9,6 +9,7 @@ import { Disclaimer } from '../Disclaimer';
 import { CoverageNotes } from './CoverageNotes';
 import { EmptyInsights } from './EmptyInsights';
 import { NewTriggerRow } from './NewTriggerRow';
+import { NoSymptomsNotice } from './NoSymptomsNotice';
 import { SymptomFilter } from './SymptomFilter';
 import { TriggerList } from './TriggerList';
 
@@ -17,7 +18,7 @@ export function InsightsScreen(): ReactNode {
   const analysis = useAnalysis(symptomType);
   if (!analysis) return null;
 
-  const { stats, loggedDayCount, symptomTypeCounts } = analysis.insights;
+  const { stats, loggedDayCount, symptomTypeCounts, excludedSymptomCount } = analysis.insights;
   const symptomTypes = symptomTypeCounts.map(({ type }) => type);
   // Switching babies or deleting a symptom can remove the selected type's chip.
   if (symptomType !== null && !symptomTypes.includes(symptomType)) setSymptomType(null);
@@ -32,6 +33,9 @@ export function InsightsScreen(): ReactNode {
     >
       {hasStats && symptomTypes.length > 0 && (
         <SymptomFilter types={symptomTypes} selectedType={symptomType} onSelect={setSymptomType} />
+      )}
+      {hasStats && symptomTypes.length === 0 && (
+        <NoSymptomsNotice excludedSymptomCount={excludedSymptomCount} />
       )}
       {hasStats ? <TriggerList analysis={analysis} /> : <EmptyInsights analysis={analysis} />}
       <CoverageNotes analysis={analysis} />

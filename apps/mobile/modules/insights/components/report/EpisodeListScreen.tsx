@@ -7,7 +7,7 @@ import { StackPage } from '@/shared/components/StackPage';
 import { formatCount } from '@/shared/format/quantities';
 
 import { useTriggerReport } from '../../hooks/useTriggerReport';
-import { formatInlineName } from '../../text/phrases';
+import { formatInlineName, getSymptomNoun } from '../../text/phrases';
 import { MissingReportPage } from '../MissingReportPage';
 import { EpisodeRow } from './EpisodeRow';
 
@@ -18,6 +18,7 @@ export function EpisodeListScreen(): ReactNode {
   if (!report) return <MissingReportPage />;
 
   const { episodes, trigger } = report.stat;
+  const typeText = report.symptomType === null ? '' : ` of ${getSymptomNoun(report.symptomType)}`;
   return (
     <StackPage title="Linked episodes" isScrollable={false}>
       <FlashList
@@ -27,8 +28,9 @@ export function EpisodeListScreen(): ReactNode {
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           <AppText variant="secondary" className="py-2">
-            {formatCount(episodes.length, 'episode')} followed {formatInlineName(trigger.name)}.
-            Linked means close in time, not caused.
+            {formatCount(episodes.length, 'episode')}
+            {typeText} followed {formatInlineName(trigger.name)}. Linked means close in time, not
+            caused.
           </AppText>
         }
         contentContainerStyle={CONTENT_STYLE}

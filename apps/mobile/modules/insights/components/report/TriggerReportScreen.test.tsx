@@ -80,6 +80,14 @@ describe('Trigger report', () => {
     expect(screen.getAllByText(/after Pasta/).length).toBeLessThan(50);
   });
 
+  it('names the filtered type in the episode list', async () => {
+    await renderReport(buildClearPattern(), `triggerId=${DAIRY_ID}&symptomType=fussiness`);
+
+    await pressByRole('button', /See all/);
+
+    expect(screen.getByText(/episodes of fussiness followed dairy/)).toBeVisible();
+  });
+
   it('explains the method with the figures of this trigger', async () => {
     await renderReport(buildClearPattern());
 
