@@ -20,3 +20,4 @@ export type { Preferences } from './preferences';
 export type { SessionState, SignOutReason } from './session/state';
 export { type AppliedChanges, UNDO_TIMEOUT_MS } from './store/DiaryEditor';
 export type { FailedChange, SyncState } from './store/syncSummary';
+export type { AccountSwitch } from './session/createSessionActions';

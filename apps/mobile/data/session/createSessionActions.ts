@@ -1,16 +1,28 @@
 import type { Clock } from '@/services/types';
 
 import { ApiError } from '../api/ApiError';
-import type { Credentials, SupportRequest } from '../api/types';
+import type { Credentials, Session, SupportRequest } from '../api/types';
 import type { SessionManager } from './SessionManager';
+
+/** A verified link of another account, whose session opens only on `confirm`. */
+export interface AccountSwitch {
+  email: string;
+  /** Signs the current user out, as `signOut` does, and opens the other account. */
+  confirm(): Promise<void>;
+  /** Revokes the other account's token, unless `confirm` was called. */
+  release(): void;
+}
 
 /** An action that needs the server rejects with `ApiError`. */
 export interface SessionActions {
   signUp(credentials: Credentials): Promise<void>;
   signIn(credentials: Credentials): Promise<void>;
   requestLink(email: string): Promise<void>;
-  /** Signs in with a mailed code. For the signed-in user's own link, it confirms the address. */
-  verifyLink(code: string): Promise<void>;
+  /**
+   * Signs in with a mailed code. For the signed-in user's own link, it confirms the address. For
+   * another account's link, it keeps the open session and resolves to an `AccountSwitch`.
+   */
+  verifyLink(code: string): Promise<AccountSwitch | null>;
   /** Works offline. The records stay on the phone for this user's next sign-in. */
   signOut(): Promise<void>;
   retryRestore(): Promise<void>;
@@ -26,6 +38,26 @@ export interface SessionActions {
 }
 
 export function createSessionActions(manager: SessionManager, clock: Clock): SessionActions {
+  // The phone no longer holds `token`, so a failed revocation leaves nothing to retry.
+  const revokeToken = (token: string): void =>
+    void Promise.allSettled([manager.createAccountApi(token).revokeToken()]);
+
+  const buildAccountSwitch = (session: Session): AccountSwitch => {
+    let isConfirmed = false;
+    return {
+      email: session.account.email,
+      async confirm() {
+        isConfirmed = true;
+        const { user } = manager;
+        await manager.beginSession(session);
+        if (user && user !== manager.user) revokeToken(user.getToken());
+      },
+      release() {
+        if (!isConfirmed) revokeToken(session.token);
+      },
+    };
+  };
+
   return {
     async signUp(credentials) {
       await manager.beginSession(await manager.createAccountApi().signUp(credentials));
@@ -37,13 +69,16 @@ export function createSessionActions(manager: SessionManager, clock: Clock): Ses
     async verifyLink(code) {
       // A link can launch the app, and without the token the server would revoke the password.
       const api = manager.createAccountApi(await manager.getLoadedToken());
-      await manager.beginSession(await api.verifyLink(code));
+      const session = await api.verifyLink(code);
+      const { user } = manager;
+      if (user && user.userId !== session.account.id) return buildAccountSwitch(session);
+      await manager.beginSession(session);
+      return null;
     },
     async signOut() {
       const { user } = manager;
       await manager.endSession(user, null);
-      // The phone no longer holds the token, so a failed revocation leaves nothing to retry.
-      if (user) void Promise.allSettled([manager.createAccountApi(user.getToken()).revokeToken()]);
+      if (user) revokeToken(user.getToken());
     },
     retryRestore: () => manager.user?.resume() ?? manager.start(),
     async acceptDisclaimer() {

@@ -10,6 +10,7 @@ import { useColors } from '@/shared/theme/ThemeScope';
 
 import { useLinkVerification } from '../hooks/useLinkVerification';
 import { STAGE_PATHS, useSessionStage } from '../hooks/useSessionStage';
+import { AccountSwitchPrompt } from './AccountSwitchPrompt';
 import { LinkFailure } from './LinkFailure';
 
 interface LinkResultProps {
@@ -18,7 +19,7 @@ interface LinkResultProps {
 }
 
 function LinkResult({ code, exitPath }: LinkResultProps): ReactNode {
-  const { outcome, error, retry } = useLinkVerification(code);
+  const { outcome, accountSwitch, error, retry } = useLinkVerification(code);
   const { account } = useSession();
   const colors = useColors();
   const exitScreen = (): void => router.dismissTo(exitPath);
@@ -29,11 +30,15 @@ function LinkResult({ code, exitPath }: LinkResultProps): ReactNode {
   }, [outcome, exitPath]);
 
   if (error) return <LinkFailure error={error} onRetry={retry} onExit={exitScreen} />;
-  if (account && (outcome === 'confirmed' || outcome === 'switched')) {
+  if (accountSwitch) {
+    const { email, confirm } = accountSwitch;
+    return <AccountSwitchPrompt email={email} onConfirm={confirm} onCancel={exitScreen} />;
+  }
+  if (account && outcome === 'confirmed') {
     return (
       <EmptyState
-        pose={outcome === 'confirmed' ? 'celebrating' : 'search'}
-        title={outcome === 'confirmed' ? 'Email confirmed' : 'That link was for another account'}
+        pose="celebrating"
+        title="Email confirmed"
         message={`You’re signed in as ${account.email}.`}
       >
         <Button label="Continue" onPress={exitScreen} />

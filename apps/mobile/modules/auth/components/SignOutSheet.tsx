@@ -3,14 +3,9 @@ import type { ReactNode } from 'react';
 import { useAppData, useSyncSummary } from '@/data';
 import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
 import { formatActionError } from '@/shared/format/errors';
-import { formatCount } from '@/shared/format/quantities';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
 
-function getSignOutMessage(unsyncedCount: number): string {
-  if (unsyncedCount === 0) return 'Your diary will be here when you sign back in.';
-  const subject = formatCount(unsyncedCount, 'entry hasn’t', 'entries haven’t');
-  return `${subject} synced yet. What’s unsynced stays on this phone only, until you sign in here again.`;
-}
+import { getSignOutMessage } from '../signOutMessage';
 
 interface SignOutSheetProps {
   onClose: () => void;

@@ -1,11 +1,13 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useAppData, useSession } from '@/data';
+import { useAppData, useSession, type AccountSwitch } from '@/data';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
 
 interface LinkVerification {
-  /** `confirmed`: the link was the signed-in user's own. `switched`: it was another account's. */
-  outcome: 'signedIn' | 'confirmed' | 'switched' | null;
+  /** `confirmed`: the link was the signed-in user's own. */
+  outcome: 'signedIn' | 'confirmed' | null;
+  /** Set when the link is another account's. */
+  accountSwitch: Omit<AccountSwitch, 'release'> | null;
   error: Error | null;
   retry: () => void;
 }
@@ -13,21 +15,27 @@ interface LinkVerification {
 /** Sends `code` once on mount, because the server accepts a code only once. */
 export function useLinkVerification(code: string): LinkVerification {
   const { session } = useAppData();
-  const accountId = useSession().account?.id;
-  const [initialAccountId] = useState(accountId);
-  const [isVerified, setIsVerified] = useState(false);
+  const [wasSignedIn] = useState(useSession().account !== null);
+  const [outcome, setOutcome] = useState<LinkVerification['outcome']>(null);
+  const [accountSwitch, setAccountSwitch] = useState<AccountSwitch | null>(null);
   const { run, error } = useAsyncAction(async () => {
-    await session.verifyLink(code);
-    setIsVerified(true);
+    const pendingSwitch = await session.verifyLink(code);
+    if (pendingSwitch) setAccountSwitch(pendingSwitch);
+    else setOutcome(wasSignedIn ? 'confirmed' : 'signedIn');
   });
 
   const verifyOnMount = useEffectEvent(run);
   useEffect(() => void verifyOnMount(), []);
+  useEffect(() => () => accountSwitch?.release(), [accountSwitch]);
 
-  const getOutcome = (): LinkVerification['outcome'] => {
-    if (!isVerified) return null;
-    if (!initialAccountId) return 'signedIn';
-    return accountId === initialAccountId ? 'confirmed' : 'switched';
+  const confirmSwitch = async (): Promise<void> => {
+    await accountSwitch?.confirm();
+    setOutcome('signedIn');
   };
-  return { outcome: getOutcome(), error, retry: () => void run() };
+  return {
+    outcome,
+    accountSwitch: accountSwitch && { email: accountSwitch.email, confirm: confirmSwitch },
+    error,
+    retry: () => void run(),
+  };
 }
