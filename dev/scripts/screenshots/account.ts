@@ -108,6 +108,16 @@ scene('sign-in link', async ({ page, phone, capture }) => {
   }
 });
 
+scene('link of another account', async ({ page, phone, capture }) => {
+  const { email } = await createAccount();
+  await phone.openApp({ route: `/auth/verify?code=${await readLinkCode(email)}` });
+  await waitForText(page, 'Switch to another account?');
+  await capture('link-other-account', ALL_SIZES);
+
+  await getButton(page, 'Switch account').click();
+  await waitForText(page, 'Timeline');
+});
+
 scene('settings', async ({ page, phone, capture }) => {
   const account = await phone.openApp({ route: '/settings' });
   await getButton(page, /^Email not confirmed/).waitFor();

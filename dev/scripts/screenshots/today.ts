@@ -44,3 +44,17 @@ scene('unknown link', async ({ page, phone, capture }) => {
   await expect(page.getByRole('button', { name: 'Open Milktrail' })).toBeVisible();
   await capture('not-found');
 });
+
+scene('crash', async ({ page, phone, capture }) => {
+  // Today formats its date while it renders, so this makes that render throw.
+  await page.addInitScript(() => {
+    Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', {
+      get: () => {
+        throw new Error('Intl.DateTimeFormat.format failed');
+      },
+    });
+  });
+  await phone.openApp();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await capture('crash', { variants: ['small'] });
+});
