@@ -144,6 +144,17 @@ describe('deletion', () => {
     expect(app.getDiary().meals).toHaveLength(1);
   });
 
+  it('offers no way to keep the account once the request is sent', async () => {
+    const app = await renderApp({ route: '/delete-account' });
+    app.api.delayResponses('DELETE /account');
+    await pressByRole('button', 'Delete my account');
+
+    await pressByRole('button', 'Delete forever');
+
+    expect(screen.queryByRole('button', { name: 'Keep my account' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Delete my account' })).toBeBusy();
+  });
+
   it('tells a Pro user to cancel in the store', async () => {
     await openFromSettings('Delete account', { plan: 'pro' });
 

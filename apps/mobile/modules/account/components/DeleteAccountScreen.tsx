@@ -10,7 +10,7 @@ import { Button } from '@/shared/components/Button';
 import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
 import { IconTile } from '@/shared/components/IconTile';
 import { ListRow } from '@/shared/components/ListRow';
-import { Notice } from '@/shared/components/Notice';
+import { ErrorNotice, Notice } from '@/shared/components/Notice';
 import { PageHeading } from '@/shared/components/PageHeading';
 import { RowGroup } from '@/shared/components/RowGroup';
 import { StackPage } from '@/shared/components/StackPage';
@@ -24,8 +24,21 @@ export function DeleteAccountScreen(): ReactNode {
   const isPro = getPlan(account, useNow()) === 'pro';
   const [isConfirming, setIsConfirming] = useState(false);
   const { run, isPending, error } = useAsyncAction(session.deleteAccount);
+  // The request cannot be withdrawn, so "Keep my account" must not stay on screen during it.
+  const handleConfirm = (): void => {
+    setIsConfirming(false);
+    void run();
+  };
   const footer = (
-    <Button label="Delete my account" variant="destructive" onPress={() => setIsConfirming(true)} />
+    <>
+      {error && <ErrorNotice message={formatActionError(error)} />}
+      <Button
+        label="Delete my account"
+        variant="destructive"
+        isLoading={isPending}
+        onPress={() => setIsConfirming(true)}
+      />
+    </>
   );
   return (
     <>
@@ -51,7 +64,7 @@ export function DeleteAccountScreen(): ReactNode {
           <ListRow
             leading={<IconTile glyph={Smartphone} tone="rose" />}
             title="On your phones"
-            subtitle="This one now, and any other when it next connects."
+            subtitle="This one now, and any other that is signed in when it next connects."
           />
           <ListRow
             leading={<IconTile glyph={Server} tone="rose" />}
@@ -66,9 +79,7 @@ export function DeleteAccountScreen(): ReactNode {
           message={`The diary of ${account.email} can’t be brought back.`}
           confirmLabel="Delete forever"
           cancelLabel="Keep my account"
-          isLoading={isPending}
-          error={error ? formatActionError(error) : undefined}
-          onConfirm={() => void run()}
+          onConfirm={handleConfirm}
           onCancel={() => setIsConfirming(false)}
         />
       )}

@@ -30,7 +30,7 @@ export function useSupportForm(): SupportForm {
   const { isDirty } = form.formState;
 
   const request = useFormRequest(form, ['message'], async ({ message }) => {
-    // The server ignores a known id, so a retry keeps its id and an edited message gets a new one.
+    // A retry keeps its id, so that it is mailed once. An edited message is a new request.
     if (lastAttemptRef.current?.message !== message) {
       lastAttemptRef.current = { id: createId(), message };
     }
