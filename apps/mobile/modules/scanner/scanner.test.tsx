@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
-import { useCameraPermissions } from 'expo-camera';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { CameraView, useCameraPermissions } from 'expo-camera';
 import * as ImagePicker from 'expo-image-picker';
 
+import { PALETTES } from '@/shared/theme/palettes';
 import { buildTrigger, NOW } from '@/testing/factories';
 import { pressByRole, renderApp } from '@/testing/renderApp';
 
@@ -9,7 +10,10 @@ import { createFakeTextRecognition } from '../../../../dev/mobile/fakeTextRecogn
 
 jest.mock('expo-image-picker');
 jest.mock('expo-camera', () => ({
-  CameraView: () => null,
+  CameraView: class extends jest.requireActual('react').Component {
+    takePictureAsync = async () => ({ uri: 'capture.jpg' });
+    render = () => null;
+  },
   PermissionStatus: { DENIED: 'denied' },
   useCameraPermissions: jest.fn(),
 }));
@@ -37,12 +41,39 @@ it('highlights a matched term', async () => {
   expect(screen.getByTestId('label-match')).toHaveTextContent('whey');
 });
 
+it('highlights a term in the tone of the trigger that it contains', async () => {
+  await scanLines(['Rolled oats'], { triggers: [buildTrigger({ name: 'Oats', tone: 'teal' })] });
+
+  expect(screen.getByTestId('label-match')).toHaveStyle({
+    backgroundColor: PALETTES.light.tealSoft,
+  });
+});
+
+it('reads a photo from the camera', async () => {
+  await openScanner({ services: { textRecognition: createFakeTextRecognition(['Casein']) } });
+  fireEvent(screen.UNSAFE_getByType(CameraView), 'cameraReady');
+
+  await pressByRole('button', 'Take a photo of the label');
+
+  expect(screen.getByTestId('label-match')).toHaveTextContent('Casein');
+});
+
 it('puts the confirmed tags on the food', async () => {
   await scanLines(['Sugar, soy lecithin']);
 
   await pressByRole('button', 'Add 1 tag');
 
   expect(screen.getByRole('checkbox', { name: 'Soy' })).toBeChecked();
+});
+
+it('puts the confirmed tags on a solids entry', async () => {
+  const textRecognition = createFakeTextRecognition(['Wheat flour']);
+  await openScanner({ route: '/solids', services: { textRecognition } });
+  await pressByRole('button', 'Choose from library');
+
+  await pressByRole('button', 'Add 1 tag');
+
+  expect(screen.getByRole('checkbox', { name: 'Gluten' })).toBeChecked();
 });
 
 it('leaves a "may contain" trigger unselected', async () => {

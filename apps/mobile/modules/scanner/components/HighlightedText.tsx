@@ -19,8 +19,9 @@ export function HighlightedText({ segments, findings }: HighlightedTextProps): R
       {segments.map(({ text, matches }, index) => {
         // The label's own line breaks rarely fit the width of the screen.
         const flowingText = text.replaceAll('\n', ' ');
-        const tone = findings.find(({ triggerId }) => triggerId === matches[0]?.triggerId)?.trigger
-          .tone;
+        // "Rolled oats" may contain gluten, but it is listed under a custom trigger for oats.
+        const match = matches.find(({ presence }) => presence === 'contains') ?? matches[0];
+        const tone = findings.find(({ triggerId }) => triggerId === match?.triggerId)?.trigger.tone;
         if (!tone) return flowingText;
         return (
           <AppText
