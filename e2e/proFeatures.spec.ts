@@ -1,10 +1,14 @@
-import { buildMeal } from '@/testing/factories';
+import { addDays } from '@/domain/calendar';
 import { BUILT_IN_TRIGGER_BY_CODE } from '@/domain/triggers';
+import { buildBaby, buildMeal, buildSymptom, buildTrigger } from '@/testing/factories';
 
 import { expect, test } from './harness/fixtures';
 import { chooseLabelPhoto } from './harness/labelPhoto';
 
 const AFTER_TRIAL = '2027-01-27T15:00:00Z';
+
+/** US Letter inside the report's margins, in CSS pixels. */
+const PRINTABLE_AREA = { width: 720, height: 960 };
 
 test('check 8: soy lecithin on a label photo is highlighted and becomes a tag', async ({
   page,
@@ -64,4 +68,40 @@ test('check 10: a 30-day PDF has the trigger table and the disclaimer', async ({
   await page.setContent(content);
   await expect(page.getByRole('row', { name: /^Dairy 1 0 Not enough data/ })).toBeVisible();
   await expect(page.getByText('Milktrail is not a diagnostic tool')).toBeVisible();
+});
+
+test('the PDF’s summary fits one page with 25 confounded triggers of long names', async ({
+  page,
+  phone,
+}) => {
+  const triggers = Array.from({ length: 25 }, (_, index) =>
+    buildTrigger({ name: `Cruciferous vegetables, raw ${index}` }),
+  );
+  const dates = Array.from({ length: 40 }, (_, index) => addDays('2027-01-11', -index));
+  const isExposureDay = (index) => index % 4 === 0;
+  const meals = dates.map((date, index) =>
+    buildMeal({
+      eatenAt: `${date}T08:00:00.000Z`,
+      triggerIds: isExposureDay(index) ? triggers.map(({ id }) => id) : [],
+    }),
+  );
+  const symptoms = dates
+    .filter((_, index) => isExposureDay(index))
+    .flatMap((date) =>
+      ['blood_in_stool', 'vomiting'].map((type) =>
+        buildSymptom({ type, severity: 5, startedAt: `${date}T14:00:00.000Z` }),
+      ),
+    );
+  const babies = [buildBaby({ name: 'Zoë Alexandria Josephine Montgomery-Diaz' })];
+  await phone.openApp({
+    route: '/export',
+    plan: 'pro',
+    records: { babies, triggers, meals, symptoms },
+  });
+
+  await page.getByRole('button', { name: 'Share PDF' }).click();
+
+  await page.setContent((await phone.waitForSharedDocument()).content);
+  await page.setViewportSize(PRINTABLE_AREA);
+  await expect(page.getByText('continues on the next page')).toBeInViewport({ ratio: 1 });
 });

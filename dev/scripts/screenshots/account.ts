@@ -168,6 +168,12 @@ scene('support and account deletion', async ({ page, phone, capture }) => {
   await getButton(page, 'Delete my account').click();
   await waitForText(page, 'Delete forever');
   await capture('delete-account-confirmation');
+  await phone.goOffline();
+  await getButton(page, 'Delete forever').click();
+  await waitForText(page, 'Couldn’t reach Milktrail');
+  await capture('delete-account-failed', ALL_SIZES);
+  await phone.goOnline();
+  await getButton(page, 'Delete my account').click();
   await getButton(page, 'Delete forever').click();
   await waitForText(page, 'Your account was deleted');
   await capture('welcome-account-deleted');

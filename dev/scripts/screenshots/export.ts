@@ -19,6 +19,27 @@ scene('export with no entries', async ({ page, phone, capture }) => {
   await capture('export-empty');
 });
 
+scene('export of more than a year', async ({ page, phone, capture }) => {
+  await phone.openApp({ account: 'demo', route: '/export' });
+  await page.getByRole('button', { name: /Start date/ }).click();
+  await phone.fillPicker('2025-12-01');
+  await expect(page.getByText('A PDF covers up to one year')).toBeVisible();
+  await capture('export-too-long');
+});
+
+scene('export that fails', async ({ page, phone, capture }) => {
+  await phone.openApp({ account: 'demo', route: '/export' });
+  await page.getByRole('radio', { name: /CSV/ }).click();
+  await page.evaluate(() => {
+    window.dispatchEvent = () => {
+      throw new Error('No space left on device');
+    };
+  });
+  await page.getByRole('button', { name: 'Share CSV' }).click();
+  await expect(page.getByText('Couldn’t create the file')).toBeVisible();
+  await capture('export-failed', { variants: ['small'] });
+});
+
 for (const dayCount of [1, 30, 180]) {
   scene(`PDF report of ${dayCount} days`, async ({ page, phone }) => {
     await phone.openApp({ account: 'demo', route: '/export' });
