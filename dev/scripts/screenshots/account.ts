@@ -170,7 +170,7 @@ scene('support and account deletion', async ({ page, phone, capture }) => {
   await capture('delete-account-confirmation');
   await phone.goOffline();
   await getButton(page, 'Delete forever').click();
-  await waitForText(page, 'Couldn’t reach Milktrail');
+  await waitForText(page, 'reach Milktrail');
   await capture('delete-account-failed', ALL_SIZES);
   await phone.goOnline();
   await getButton(page, 'Delete my account').click();
