@@ -72,6 +72,19 @@ describe('archive, merge and delete', () => {
     expect(listTags(app)).toEqual([target.id, target.id, target.id]);
   });
 
+  it('counts no foods when merging an unused trigger', async () => {
+    const trigger = buildTrigger();
+    await renderApp({
+      route: `/trigger-details?id=${trigger.id}`,
+      records: { triggers: [trigger] },
+    });
+    await pressByRole('button', /^Merge/);
+
+    await pressByRole('radio', 'Gluten');
+
+    expect(screen.getByText(/^Oats will be removed/)).toBeOnTheScreen();
+  });
+
   it('says how many foods lose the tag before deleting', async () => {
     const { app } = await openTaggedTrigger();
 
