@@ -27,7 +27,7 @@ export const PRO_FEATURES: Record<ProFeature, ProFeatureContent> = {
     upgradePrompt: {
       pose: 'search',
       title: 'Track more triggers with Pro',
-      message: `The free plan has room for ${FREE_CUSTOM_TRIGGERS_MAX_COUNT} of your own. Upgrade, or archive one to make room.`,
+      message: `The free plan has room for ${FREE_CUSTOM_TRIGGERS_MAX_COUNT} of your own. Upgrade, or archive those you no longer need.`,
     },
   },
   scanner: {
