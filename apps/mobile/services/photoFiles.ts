@@ -24,6 +24,14 @@ function createPhotoDirectory(userId: string): void {
   getPhotoDirectory(userId).create({ intermediates: true, idempotent: true });
 }
 
+function deleteDirectory(directory: Directory): void {
+  if (directory.exists) directory.delete();
+}
+
+async function deleteCachedImages(): Promise<void> {
+  for (const name of IMAGE_CACHE_DIRECTORY_NAMES) deleteDirectory(new Directory(Paths.cache, name));
+}
+
 export const photoFiles: PhotoFiles = {
   async savePhoto(userId, photoId, sourceUri) {
     createPhotoDirectory(userId);
@@ -56,10 +64,10 @@ export const photoFiles: PhotoFiles = {
     if (file.exists) file.delete();
   },
 
+  deleteCachedImages,
+
   async deleteAllPhotos(userId) {
-    const caches = IMAGE_CACHE_DIRECTORY_NAMES.map((name) => new Directory(Paths.cache, name));
-    for (const directory of [getPhotoDirectory(userId), ...caches]) {
-      if (directory.exists) directory.delete();
-    }
+    deleteDirectory(getPhotoDirectory(userId));
+    await deleteCachedImages();
   },
 };

@@ -21,7 +21,9 @@ export interface PhotoFiles {
   /** Appends the file to `form` as the multipart field `fieldName`. */
   appendPhoto(form: FormData, fieldName: string, userId: string, photoId: string): Promise<void>;
   deletePhoto(userId: string, photoId: string): Promise<void>;
-  /** Also deletes the temporary copies that remain in the cache. */
+  /** Deletes the copies that the camera, the picker and resizing leave, some with GPS tags. */
+  deleteCachedImages(): Promise<void>;
+  /** Also deletes the cached images. */
   deleteAllPhotos(userId: string): Promise<void>;
 }
 
@@ -37,6 +39,7 @@ export interface TextRecognition {
   recognize(uri: string): Promise<string[]>;
 }
 
+/** `priceLabel` includes the billing period: "$4.99 a month". */
 export type BillingStatus = { isAvailable: false } | { isAvailable: true; priceLabel: string };
 
 export interface Billing {

@@ -77,6 +77,7 @@ export class TestPhone {
         appendPhoto: async (form, fieldName) =>
           form.append(fieldName, new Blob([this.photoBytes], { type: 'image/jpeg' }), 'photo.jpg'),
         deletePhoto: async (userId, photoId) => void photoFileIds.delete(photoId),
+        deleteCachedImages: async () => undefined,
         deleteAllPhotos: async () => photoFileIds.clear(),
       },
     };

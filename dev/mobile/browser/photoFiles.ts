@@ -42,6 +42,9 @@ export const photoFiles: PhotoFiles = {
     await cache.delete(`/${photoId}`);
   },
 
+  // A browser's pickers write no files.
+  deleteCachedImages: async () => undefined,
+
   async deleteAllPhotos(userId) {
     await caches.delete(getCacheName(userId));
   },

@@ -107,3 +107,12 @@ it('removes a photo from the viewer', async () => {
 
   expect(screen.queryByRole('button', { name: 'View photo 1' })).toBeNull();
 });
+
+it('deletes the picker’s copies once the photos are stored', async () => {
+  const app = await openEditor();
+  const deleteCachedImages = jest.spyOn(app.services.photoFiles, 'deleteCachedImages');
+
+  await chooseFiles('1.jpg');
+
+  expect(deleteCachedImages).toHaveBeenCalledTimes(1);
+});

@@ -135,3 +135,13 @@ it('opens the upgrade sheet on the free plan', async () => {
 
   expect(screen.getByText('Scan labels with Pro')).toBeOnTheScreen();
 });
+
+it('deletes the label photo once it has been read', async () => {
+  const app = await renderApp({ route: '/meal' });
+  const deleteCachedImages = jest.spyOn(app.services.photoFiles, 'deleteCachedImages');
+  await pressByRole('button', /Scan label/);
+
+  await pressByRole('button', 'Choose from library');
+
+  expect(deleteCachedImages).toHaveBeenCalledTimes(1);
+});

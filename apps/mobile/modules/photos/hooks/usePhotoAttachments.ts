@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useAppData } from '@/data';
 import { SYMPTOM_PHOTOS_MAX_COUNT } from '@/domain/limits';
+import { useServices } from '@/services/ServicesContext';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
 import { convertToJpeg } from '@/shared/images/convertToJpeg';
 import { pickImages, type ImageSource } from '@/shared/images/pickImages';
@@ -30,6 +31,7 @@ export function usePhotoAttachments(
   photoIds: string[],
   onChange: (photoIds: string[]) => void,
 ): PhotoAttachments {
+  const { photoFiles } = useServices();
   const { photos } = useAppData();
   const [deniedSource, setDeniedSource] = useState<ImageSource | null>(null);
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -60,6 +62,7 @@ export function usePhotoAttachments(
     } catch {
       setErrorMessage(PICKER_FAILED_MESSAGES[source]);
     }
+    await photoFiles.deleteCachedImages();
   });
 
   return {

@@ -19,7 +19,7 @@ export interface LabelReading {
 }
 
 export function useLabelReading(): LabelReading {
-  const { textRecognition } = useServices();
+  const { photoFiles, textRecognition } = useServices();
   const [text, setText] = useState<string | null>(null);
   const [problem, setProblem] = useState<LabelReading['problem']>(null);
 
@@ -27,7 +27,9 @@ export function useLabelReading(): LabelReading {
     setProblem(null);
     const uri = await getUri();
     if (!uri) return;
-    const lines = await textRecognition.recognize(await convertToJpeg(uri, LABEL_MAX_SIDE_PX));
+    const lines = await convertToJpeg(uri, LABEL_MAX_SIDE_PX)
+      .then((jpegUri) => textRecognition.recognize(jpegUri))
+      .finally(() => photoFiles.deleteCachedImages());
     const labelText = lines.join('\n').trim();
     if (labelText) setText(labelText);
     else setProblem('unreadable');
