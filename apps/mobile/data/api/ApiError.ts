@@ -18,7 +18,7 @@ interface ApiErrorDetails {
 
 /** A failed request. `message` and the messages in `fields` are written for the user. */
 export class ApiError extends Error {
-  /** The API's error code, or `unreachable` for a network error, a timeout or a 5xx. */
+  /** The API's error code, or `unreachable` for a 5xx and when the API did not respond. */
   readonly code: string;
   readonly fields: Record<string, string[]>;
   /** Undefined when no response arrived. */
@@ -36,27 +36,32 @@ export class ApiError extends Error {
   }
 }
 
-function isClientErrorStatus(status: number | undefined): boolean {
-  return status !== undefined && status >= 400 && status < 500 && status !== 408;
+export function buildUnreachableError(status: number | undefined): ApiError {
+  const message = "Couldn't reach Milktrail. Check your connection and try again.";
+  return new ApiError({ code: 'unreachable', message, status });
 }
 
 export function toApiError({ response }: AxiosError): ApiError {
-  const status = response?.status;
-  if (!isClientErrorStatus(status)) {
-    const message = "Couldn't reach Milktrail. Check your connection and try again.";
-    return new ApiError({ code: 'unreachable', message, status });
-  }
-  const body = errorBodySchema.safeParse(response?.data);
+  if (!response) return buildUnreachableError(undefined);
+  const { status, data } = response;
+  if (status < 400 || status >= 500 || status === 408) return buildUnreachableError(status);
+  const body = errorBodySchema.safeParse(data);
   if (body.success) return new ApiError({ ...body.data, status });
-  // A reverse proxy answers in its own format, for example when a body exceeds its size limit.
-  return new ApiError({ code: 'refused', message: `The server refused this (${status}).`, status });
+  // Another format comes from a proxy or a captive portal. Only its 413 concerns the content.
+  if (status !== 413) return buildUnreachableError(status);
+  return new ApiError({ code: 'too_large', message: 'That is too large to send.', status });
+}
+
+/** Whether the API itself rejected the token. */
+export function isUnauthorized({ code, status }: ApiError): boolean {
+  return status === 401 && code !== 'unreachable';
 }
 
 /** Whether the server rejected the request's content, so that repeating it would fail again. */
 export function isRefusal(error: unknown): error is ApiError & { status: number } {
   return (
     error instanceof ApiError &&
-    isClientErrorStatus(error.status) &&
+    error.code !== 'unreachable' &&
     error.status !== 401 &&
     error.status !== 429
   );

@@ -4,6 +4,7 @@ import type { DeleteChange, SaveChange } from '@/domain/changes';
 import type { Collection, DiaryRecord } from '@/domain/records';
 
 import { buildSaveChange } from '../store/records';
+import { buildUnreachableError } from './ApiError';
 import type { SyncPage } from './types';
 
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -31,11 +32,14 @@ export class DiaryApi {
     const response = isNew
       ? await this.client.post<DiaryRecord>(path, record)
       : await this.client.put<DiaryRecord>(`${path}/${record.id}`, record);
+    if (response.data.id !== record.id) throw buildUnreachableError(response.status);
     return buildSaveChange(collection, response.data);
   }
 
   async deleteRecord({ collection, id, mergedIntoId }: DeleteChange): Promise<void> {
-    await this.client.delete(`${RESOURCE_PATHS[collection]}/${id}`, { params: { mergedIntoId } });
+    const path = `${RESOURCE_PATHS[collection]}/${id}`;
+    const { status } = await this.client.delete(path, { params: { mergedIntoId } });
+    if (status !== 204) throw buildUnreachableError(status);
   }
 
   async getSyncPage(cursor: number): Promise<SyncPage> {

@@ -1,6 +1,11 @@
-import axios, { type AxiosAdapter, type AxiosInstance, isAxiosError } from 'axios';
+import axios, {
+  type AxiosAdapter,
+  type AxiosInstance,
+  type AxiosResponse,
+  isAxiosError,
+} from 'axios';
 
-import { type ApiError, toApiError } from './ApiError';
+import { type ApiError, buildUnreachableError, isUnauthorized, toApiError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -13,6 +18,13 @@ export interface HttpClientOptions {
   onUnauthorized?(error: ApiError): void;
 }
 
+/** Every success of the API is a 204 or a JSON object. Anything else comes from an intermediary. */
+function requireApiResponse(response: AxiosResponse<unknown>): AxiosResponse<unknown> {
+  const { status, data } = response;
+  if (status === 204 || (typeof data === 'object' && data !== null)) return response;
+  throw buildUnreachableError(status);
+}
+
 /** An axios instance that sends the bearer token and rejects with `ApiError`. */
 export function createHttpClient(options: HttpClientOptions): AxiosInstance {
   const client = axios.create({
@@ -20,19 +32,16 @@ export function createHttpClient(options: HttpClientOptions): AxiosInstance {
     adapter: options.adapter,
     signal: options.signal,
     timeout: REQUEST_TIMEOUT_MS,
-    // A captive portal's HTML page with status 200 must not count as a stored record.
-    responseType: 'json',
-    transitional: { silentJSONParsing: false },
   });
   client.interceptors.request.use((config) => {
     const token = options.getToken();
     if (token) config.headers.Authorization = `Bearer ${token}`;
     return config;
   });
-  client.interceptors.response.use(undefined, (error: unknown) => {
+  client.interceptors.response.use(requireApiResponse, (error: unknown) => {
     if (!isAxiosError(error)) throw error;
     const apiError = toApiError(error);
-    if (apiError.status === 401) options.onUnauthorized?.(apiError);
+    if (isUnauthorized(apiError)) options.onUnauthorized?.(apiError);
     throw apiError;
   });
   return client;
