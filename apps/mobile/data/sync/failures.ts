@@ -2,7 +2,7 @@ import type { ApiError } from '../api/ApiError';
 import type { SyncFailure } from '../store/state';
 
 const MESSAGES_BY_CODE: Partial<Record<string, string>> = {
-  record_deleted: 'This was deleted on another phone, so your change was not saved there.',
+  record_deleted: 'This had already been deleted, so your change is only on this phone.',
   baby_deleted: 'The baby this belongs to was deleted on another phone.',
 };
 
