@@ -7,7 +7,7 @@ import type { PhotoUploader } from '../photos/PhotoUploader';
 import type { DiaryStore } from '../store/DiaryStore';
 import { buildSaveChange, getPhotoIds, getRecordId } from '../store/records';
 import type { QueueItem, QueueUpdate, SyncFailure } from '../store/state';
-import { getPushRank, hasUnsentParent } from './dependencies';
+import { getPushRank, hasUnsentParent, isBlockedByCascade } from './dependencies';
 import { describePhotoRefusal, describeRefusal } from './failures';
 import { resolveTriggerConflict } from './triggerConflict';
 
@@ -61,7 +61,8 @@ export class QueuePusher {
       this.isCurrent(item) &&
       !item.failure &&
       !this.options.isHeld(item) &&
-      !hasUnsentParent(this.options.store, item.change)
+      !hasUnsentParent(this.options.store, item.change) &&
+      !isBlockedByCascade(this.options.store, item.change)
     );
   }
 
