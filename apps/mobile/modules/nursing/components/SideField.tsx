@@ -12,18 +12,12 @@ import type { NursingControl } from '../hooks/useNursingEditor';
 
 interface SideDotProps {
   isFilled: boolean;
-  isSelected: boolean;
 }
 
-function SideDot({ isFilled, isSelected }: SideDotProps): ReactNode {
-  const fillClassName = isSelected ? 'bg-surface' : 'bg-lilac';
+function SideDot({ isFilled }: SideDotProps): ReactNode {
   return (
     <View
-      className={twMerge(
-        'h-7 w-7 rounded-full border-2',
-        isSelected ? 'border-surface' : 'border-lilac',
-        isFilled ? fillClassName : 'bg-transparent',
-      )}
+      className={twMerge('h-7 w-7 rounded-full border-2 border-lilac', isFilled && 'bg-lilac')}
     />
   );
 }
@@ -41,15 +35,15 @@ function SideOption({ side, isSelected, onPress }: SideOptionProps): ReactNode {
       aria-checked={isSelected}
       onPress={onPress}
       className={twMerge(
-        'min-h-[104px] flex-1 items-center justify-center gap-2.5 rounded-card py-3 active:opacity-70',
-        isSelected ? 'bg-lilac' : 'bg-muted',
+        'min-h-[104px] flex-1 items-center justify-center gap-2.5 rounded-card border-2 py-3 active:opacity-70',
+        isSelected ? 'border-lilac bg-lilacSoft' : 'border-muted bg-muted',
       )}
     >
       <View className="flex-row gap-1">
-        <SideDot isFilled={side !== 'right'} isSelected={isSelected} />
-        <SideDot isFilled={side !== 'left'} isSelected={isSelected} />
+        <SideDot isFilled={side !== 'right'} />
+        <SideDot isFilled={side !== 'left'} />
       </View>
-      <AppText variant="section" color={isSelected ? 'surface' : 'text'}>
+      <AppText variant="section" color={isSelected ? 'lilac' : 'text'}>
         {NURSING_SIDE_LABELS[side]}
       </AppText>
     </Pressable>
