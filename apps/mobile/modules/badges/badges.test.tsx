@@ -3,9 +3,9 @@ import { screen } from '@testing-library/react-native';
 import { buildMeal, buildSymptom } from '@/testing/factories';
 import { pressByRole, renderApp } from '@/testing/renderApp';
 
-async function logFirstSymptom(options) {
-  const app = await renderApp({ route: '/symptom', ...options });
-  await pressByRole('radio', 'Gas');
+async function logFirstSymptom(typeLabel = 'Gas') {
+  const app = await renderApp({ route: '/symptom' });
+  await pressByRole('radio', typeLabel);
   await pressByRole('radio', '2, Mild');
   await pressByRole('button', 'Save for Nora');
   return app;
@@ -22,6 +22,12 @@ it('celebrates a new badge without hiding Undo', async () => {
 
   expect(screen.getByText('Badge earned: First log')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+});
+
+it('does not celebrate over the advice for blood in stool', async () => {
+  await logFirstSymptom('Blood in stool');
+
+  expect(screen.queryByText(/Badge earned/)).toBeNull();
 });
 
 it('keeps a badge after its entry is deleted', async () => {

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
@@ -18,7 +19,11 @@ export function BadgeCelebration(): ReactNode {
   const { top } = useSafeAreaInsets();
   const badges = useCollection('badges');
   const [shownCodes, setShownCodes] = useState(() => badges.map(({ code }) => code));
-  const newCode = badges.find(({ code }) => !shownCodes.includes(code))?.code;
+  // A celebration would be out of place over the advice to contact a clinician, so it waits.
+  const isPaused = usePathname() === '/symptom-advice';
+  const newCode = isPaused
+    ? undefined
+    : badges.find(({ code }) => !shownCodes.includes(code))?.code;
 
   useEffect(() => {
     if (!newCode) return;
