@@ -42,6 +42,12 @@ describe('the query', () => {
     ]);
   });
 
+  it.each(["jerry's", 'jerrys', 'Jerry’s, ben'])('finds the brand Ben & Jerry’s by %s', (query) => {
+    const meal = buildMeal({ foods: [buildFood({ brand: 'Ben & Jerry’s' })] });
+
+    expect(findRecords({ meals: [meal, buildMeal()] }, { query })).toEqual([meal]);
+  });
+
   it.each(['=1+1', '<b>jam</b>'])('treats %s as text', (name) => {
     const meal = buildMeal({ name });
 

@@ -8,9 +8,13 @@ import {
   type EntryCollection,
 } from '@/domain/entries';
 import type { CalendarDate } from '@/domain/records';
-import { normalizeText } from '@/domain/text';
 
-import { createWordMatchers, type TextCache, type WordMatcher } from './wordMatchers';
+import {
+  createWordMatchers,
+  normalizeSearchText,
+  type TextCache,
+  type WordMatcher,
+} from './wordMatchers';
 
 const EARLIEST_DATE = '1970-01-01';
 const LATEST_DATE = '2999-12-31';
@@ -37,7 +41,7 @@ export function searchEntries(
   filter: HistoryFilter,
   limit: number,
 ): Entry[] {
-  const matchersByWord = normalizeText(filter.query)
+  const matchersByWord = normalizeSearchText(filter.query)
     .split(' ')
     .map((word) => createWordMatchers(word, diary.triggers, textCache));
   const range = {

@@ -13,7 +13,14 @@ export type WordMatcher<C extends EntryCollection> =
 
 export type WordMatchers = { [C in EntryCollection]: WordMatcher<C> };
 
-/** `word` is normalized and has no space. */
+// Keyboards differ in which apostrophe and quotation mark they type, and people leave them out.
+const IGNORED_PUNCTUATION_PATTERN = /['‘’"“”,]/g;
+
+export function normalizeSearchText(text: string): string {
+  return normalizeText(text.replace(IGNORED_PUNCTUATION_PATTERN, ''));
+}
+
+/** `word` comes from `normalizeSearchText` and has no space. */
 export function createWordMatchers(
   word: string,
   customTriggers: readonly CustomTrigger[],
@@ -22,7 +29,7 @@ export function createWordMatchers(
   function hasWord(text: string): boolean {
     let normalizedText = textCache.get(text);
     if (normalizedText === undefined) {
-      normalizedText = normalizeText(text);
+      normalizedText = normalizeSearchText(text);
       textCache.set(text, normalizedText);
     }
     return normalizedText.includes(word);

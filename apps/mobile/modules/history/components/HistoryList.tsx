@@ -12,7 +12,11 @@ import { useNow } from '@/shared/hooks/useNow';
 import type { HistoryItem } from '../groupByDay';
 import type { HistoryFilter } from '../searchEntries';
 
-function DayHeading({ date }: { date: CalendarDate }): ReactNode {
+interface DayHeadingProps {
+  date: CalendarDate;
+}
+
+function DayHeading({ date }: DayHeadingProps): ReactNode {
   const now = useNow();
   return (
     <AppText role="heading" variant="section" className="pb-2 pt-4">
