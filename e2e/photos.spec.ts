@@ -1,6 +1,10 @@
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
+import { BABY_ID } from '@/testing/factories';
+
 import { expect, test } from './harness/fixtures';
+import { getTestEnvironment } from './harness/testEnvironment';
 
 const IMAGE_PATHS = ['icon.png', 'splash.png'].map((name) =>
   path.join(__dirname, '../apps/mobile/assets', name),
@@ -25,6 +29,17 @@ async function expectPhotosToDisplay(page) {
       1024,
     );
   }
+}
+
+/** The number of a user's photo files on the server, then on the phone of each of `pages`. */
+async function countPhotoFiles(userId, pages) {
+  const serverPaths = readdirSync(getTestEnvironment().mediaDirectory, { recursive: true });
+  const serverCount = serverPaths.filter(
+    (filePath) => filePath.includes(userId) && filePath.endsWith('.jpg'),
+  ).length;
+  const countCachedFiles = async (name) => (await (await caches.open(name)).keys()).length;
+  const phoneCounts = pages.map((page) => page.evaluate(countCachedFiles, `photos-${userId}`));
+  return [serverCount, ...(await Promise.all(phoneCounts))];
 }
 
 test('check 4: a symptom with two photos, logged offline, syncs after reconnecting', async ({
@@ -63,4 +78,24 @@ test('Undo restores a deleted symptom with its photos on every phone', async ({
   await expectPhotosToDisplay(page);
   await secondPhone.openApp({ account });
   await expectPhotosToDisplay(secondPhone.page);
+});
+
+test('deleting a baby erases its photo files on both phones and the server', async ({
+  page,
+  phone,
+  secondPhone,
+}) => {
+  const account = await phone.openApp({ route: '/symptom' });
+  await saveSymptomWithPhotos(page);
+  await secondPhone.openApp({ account });
+  await expectPhotosToDisplay(secondPhone.page);
+  const { id: userId } = await account.request('GET', '/account');
+  const pages = [page, secondPhone.page];
+  expect(await countPhotoFiles(userId, pages)).toEqual([2, 2, 2]);
+
+  await page.goto(`/baby?id=${BABY_ID}`);
+  await page.getByRole('button', { name: 'Delete baby' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect.poll(() => countPhotoFiles(userId, pages), { timeout: 30_000 }).toEqual([0, 0, 0]);
 });

@@ -32,3 +32,21 @@ scene('a file that is no image', async ({ page, phone, capture }) => {
   await expect(page.getByText('Couldn’t add that file')).toBeVisible();
   await capture('photos-refused', { isFullLength: true });
 });
+
+scene('photo permissions denied', async ({ page, phone, capture }) => {
+  // In a browser the picker always grants permission, so the served copy of `pickImages` refuses.
+  await page.route('**/_expo/static/js/**', async (route) => {
+    const bundle = await (await route.fetch()).text();
+    const body = bundle.replace('if (!permission.granted) return null;', 'return null;');
+    await route.fulfill({ body, contentType: 'text/javascript' });
+  });
+  await phone.openApp({ route: '/symptom' });
+
+  await page.getByRole('button', { name: 'Take a photo' }).click();
+  await expect(page.getByText('Camera access is off')).toBeVisible();
+  await capture('photos-camera-denied', { isFullLength: true });
+
+  await page.getByRole('button', { name: 'Choose from library' }).click();
+  await expect(page.getByText('Photo access is off')).toBeVisible();
+  await capture('photos-library-denied', { variants: ['small'], isFullLength: true });
+});
