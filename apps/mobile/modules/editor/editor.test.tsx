@@ -61,6 +61,15 @@ it('removes a new entry on Undo', async () => {
   expect(app.getDiary().symptoms).toEqual([]);
 });
 
+it('removes the previous Undo when the next editor opens', async () => {
+  await openFilledEditor();
+  await pressByRole('button', 'Save for Nora');
+
+  await pressByRole('button', 'Meal');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 it('changes only the edited field', async () => {
   const { app, symptom } = await openSavedSymptom();
   await pressByRole('radio', /^5/);

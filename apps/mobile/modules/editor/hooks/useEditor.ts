@@ -1,4 +1,5 @@
-import { useRef, useState } from 'react';
+import { toast } from '@backpackapp-io/react-native-toast';
+import { useEffect, useRef, useState } from 'react';
 import type { FieldErrors, FieldValues, UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -52,6 +53,9 @@ export function useEditor<Values extends FieldValues, Output>({
   // Stays true after a successful write, so that a double tap cannot write or navigate twice.
   const isWritingRef = useRef(false);
 
+  // The previous entry's Undo would cover this form, where a tap meant for a field presses it.
+  useEffect(() => void toast.remove(), []);
+
   const writeAndLeave = async (
     changes: Change[],
     message: string,
@@ -78,7 +82,10 @@ export function useEditor<Values extends FieldValues, Output>({
     isDirty,
     errors,
     discardGuard,
-    save: () => void form.handleSubmit(saveValues)(),
+    save: () => {
+      // Validating again would check the entry against a diary that already contains it.
+      if (!isWritingRef.current) void form.handleSubmit(saveValues)();
+    },
     remove: (changes = [{ type: 'delete', collection, id }]) =>
       void writeAndLeave(changes, `${noun} deleted`, closeScreen),
   };
