@@ -56,3 +56,13 @@ it('opens an entry for editing', async () => {
 
   expect(screen.getByText('Edit symptom')).toBeOnTheScreen();
 });
+
+it('shows an edit after returning from the editor', async () => {
+  await renderHistory();
+  await pressByRole('button', /Curry/);
+  fireEvent.changeText(screen.getByLabelText('Meal name'), 'Ramen');
+
+  await pressByRole('button', /^Save (meal|changes)/);
+
+  expect(screen.getByRole('button', { name: /Ramen/ })).toBeOnTheScreen();
+});

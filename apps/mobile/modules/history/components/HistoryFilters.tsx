@@ -1,7 +1,7 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ENTRY_COLLECTIONS } from '@/domain/entries';
@@ -19,6 +19,36 @@ interface HistoryFiltersProps {
   filter: HistoryFilter;
   onChange: (update: Partial<HistoryFilter>) => void;
 }
+
+interface EntryTypeChipsProps extends Pick<HistoryFiltersProps, 'onChange'> {
+  selectedCollection: HistoryFilter['collection'];
+}
+
+/** Memoized, because a keystroke changes none of the chips. */
+const EntryTypeChips = memo(function EntryTypeChips({
+  selectedCollection,
+  onChange,
+}: EntryTypeChipsProps): ReactNode {
+  return (
+    <>
+      <Chip
+        role="radio"
+        label="All"
+        isSelected={selectedCollection === null}
+        onPress={() => onChange({ collection: null })}
+      />
+      {ENTRY_COLLECTIONS.map((collection) => (
+        <Chip
+          key={collection}
+          role="radio"
+          label={ENTRY_TYPES[collection].label}
+          isSelected={selectedCollection === collection}
+          onPress={() => onChange({ collection })}
+        />
+      ))}
+    </>
+  );
+});
 
 export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): ReactNode {
   const [areDatesVisible, setAreDatesVisible] = useState(false);
@@ -60,21 +90,7 @@ export function HistoryFilters({ filter, onChange }: HistoryFiltersProps): React
           isSelected={areDatesVisible}
           onPress={toggleDates}
         />
-        <Chip
-          role="radio"
-          label="All"
-          isSelected={filter.collection === null}
-          onPress={() => onChange({ collection: null })}
-        />
-        {ENTRY_COLLECTIONS.map((collection) => (
-          <Chip
-            key={collection}
-            role="radio"
-            label={ENTRY_TYPES[collection].label}
-            isSelected={filter.collection === collection}
-            onPress={() => onChange({ collection })}
-          />
-        ))}
+        <EntryTypeChips selectedCollection={filter.collection} onChange={onChange} />
       </ChipScroller>
       {areDatesVisible && (
         <DateRangeInputs

@@ -1,16 +1,18 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import type { CalendarDate } from '@/domain/records';
 import { EntryRow } from '@/modules/timeline';
 import { AppText } from '@/shared/components/AppText';
+import { Button } from '@/shared/components/Button';
+import { EmptyState } from '@/shared/components/EmptyState';
 import { useTabBarLayout } from '@/shared/components/TabPage';
 import { formatDay } from '@/shared/format/dates';
 import { useNow } from '@/shared/hooks/useNow';
 
 import type { HistoryItem } from '../groupByDay';
-import type { HistoryFilter } from '../searchEntries';
+import { EMPTY_FILTER, type HistoryFilter } from '../searchEntries';
 
 interface DayHeadingProps {
   date: CalendarDate;
@@ -34,19 +36,35 @@ function renderItem({ item }: { item: HistoryItem }): ReactElement {
   );
 }
 
+function NoMatchState({ onReset }: { onReset: () => void }): ReactNode {
+  return (
+    <View className="pt-4">
+      <EmptyState
+        size="small"
+        pose="search"
+        title="No entries match"
+        message="Try another word or wider dates."
+      >
+        <Button label="Show everything" variant="secondary" onPress={onReset} />
+      </EmptyState>
+    </View>
+  );
+}
+
 interface HistoryListProps {
   items: HistoryItem[];
   /** The list returns to its top when this changes. */
   filter: HistoryFilter;
   onEndReached: () => void;
-  emptyState: ReactElement;
+  onFilterChange: (filter: HistoryFilter) => void;
 }
 
-export function HistoryList({
+/** Memoized, so that a keystroke reaches the search field before the list renders. */
+export const HistoryList = memo(function HistoryList({
   items,
   filter,
   onEndReached,
-  emptyState,
+  onFilterChange,
 }: HistoryListProps): ReactNode {
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
   const { clearance } = useTabBarLayout();
@@ -62,7 +80,7 @@ export function HistoryList({
       renderItem={renderItem}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.record.id)}
       getItemType={(item) => (typeof item === 'string' ? 'day' : item.collection)}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<NoMatchState onReset={() => onFilterChange(EMPTY_FILTER)} />}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -71,4 +89,4 @@ export function HistoryList({
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: clearance }}
     />
   );
-}
+});

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { openEditor } from '@/modules/timeline';
 import { Button } from '@/shared/components/Button';
@@ -7,14 +6,13 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import { TabPage } from '@/shared/components/TabPage';
 
 import { useHistory } from '../hooks/useHistory';
-import { EMPTY_FILTER } from '../searchEntries';
 import { HistoryFilters } from './HistoryFilters';
 import { HistoryList } from './HistoryList';
 
 const PAGE_HEADER = { title: 'History', overline: 'Everything you’ve logged' };
 
 export function HistoryScreen(): ReactNode {
-  const { filter, updateFilter, items, loadMore, isDiaryEmpty } = useHistory();
+  const { filter, appliedFilter, updateFilter, items, loadMore, isDiaryEmpty } = useHistory();
 
   if (isDiaryEmpty) {
     return (
@@ -30,30 +28,14 @@ export function HistoryScreen(): ReactNode {
     );
   }
 
-  const noMatchState = (
-    <View className="pt-4">
-      <EmptyState
-        size="small"
-        pose="search"
-        title="No entries match"
-        message="Try another word or wider dates."
-      >
-        <Button
-          label="Show everything"
-          variant="secondary"
-          onPress={() => updateFilter(EMPTY_FILTER)}
-        />
-      </EmptyState>
-    </View>
-  );
   return (
     <TabPage {...PAGE_HEADER} isScrollable={false}>
       <HistoryFilters filter={filter} onChange={updateFilter} />
       <HistoryList
         items={items}
-        filter={filter}
+        filter={appliedFilter}
         onEndReached={loadMore}
-        emptyState={noMatchState}
+        onFilterChange={updateFilter}
       />
     </TabPage>
   );
