@@ -147,3 +147,7 @@ it('counts tagged foods in meals, solids and favorites', () => {
 
   expect(countTriggerUses(diary)).toEqual(new Map([[id, 4]]));
 });
+
+it('removes NUL from a pasted keyword', () => {
+  expect(addKeywords([], 'o\0ats').keywords).toEqual(['oats']);
+});

@@ -4,7 +4,7 @@ import { getKeywordKey } from './keywords';
 import { KEYWORD_MAX_LENGTH, KEYWORDS_MAX_COUNT } from './limits';
 import type { Plan } from './plan';
 import type { CustomTrigger } from './records';
-import { normalizeText } from './text';
+import { normalizeText, removeInvalidCharacters } from './text';
 import { BUILT_IN_TRIGGERS, type BuiltInTrigger } from './triggers';
 
 export const FREE_CUSTOM_TRIGGERS_MAX_COUNT = 3;
@@ -43,7 +43,7 @@ const LIST_MARKER_PATTERN = /^(?:[-–—*]+|\d+[.)](?!\d))\s*/;
 const OUTER_PUNCTUATION_PATTERN = /^["“”'‘’]|["“”'‘’]?\.?$/g;
 
 function splitKeywordList(text: string): string[] {
-  return text
+  return removeInvalidCharacters(text)
     .split(KEYWORD_SEPARATOR_PATTERN)
     .map((item) => item.replace(/\s+/g, ' ').trim().replace(LIST_MARKER_PATTERN, ''))
     .map((item) => item.replace(OUTER_PUNCTUATION_PATTERN, '').trim())

@@ -8,6 +8,12 @@ export function normalizeText(text: string): string {
     .trim();
 }
 
+/** Removes NUL and unpaired surrogates, which pasted text can hold and the server refuses. */
+export function removeInvalidCharacters(text: string): string {
+  // A surrogate pair matches the first alternative, which keeps it.
+  return text.replace(/([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g, '$1');
+}
+
 /** A typed non-negative number with a decimal point or comma, or NaN. */
 export function parseDecimal(text: string): number {
   const decimalText = normalizeText(text).replace(',', '.');

@@ -2,12 +2,16 @@ import { z } from 'zod';
 
 import { isInFuture } from '@/domain/entryTime';
 import type { Timestamp } from '@/domain/records';
-import { parseDecimal } from '@/domain/text';
+import { parseDecimal, removeInvalidCharacters } from '@/domain/text';
 import type { Clock } from '@/services/types';
 
 /** Trimmed text. With `requiredMessage`, empty text is an error. */
 export function buildTextSchema(maxLength: number, requiredMessage?: string): z.ZodString {
-  const schema = z.string().trim().max(maxLength, `Keep this to ${maxLength} characters or fewer.`);
+  const schema = z
+    .string()
+    .overwrite(removeInvalidCharacters)
+    .trim()
+    .max(maxLength, `Keep this to ${maxLength} characters or fewer.`);
   return requiredMessage ? schema.min(1, requiredMessage) : schema;
 }
 
