@@ -149,6 +149,30 @@ describe('the end of a session', () => {
     expect(phone.diary).toEqual(EMPTY_DIARY);
     expect(otherUser.diary.cursor).toBe(0);
   });
+
+  it("ignores the previous user's response that arrives after another user's sign-in", async () => {
+    const { api, phone } = await startSyncedPhone();
+    api.addUser({ account: { id: buildId(), email: 'bo@example.com' } });
+    const sendResponses = api.delayResponses('POST /meals');
+    await phone.saveRecord('meals', buildMeal());
+    await phone.app.session.signOut();
+    await phone.signIn('bo@example.com');
+
+    sendResponses();
+    await flushPromises();
+
+    expect(phone.diary).toEqual(EMPTY_DIARY);
+  });
+
+  it('keeps an entry whose write was in progress at sign-out', async () => {
+    const { api, phone } = await startSyncedPhone();
+    const meal = buildMeal();
+    await Promise.all([phone.saveRecord('meals', meal), phone.app.session.signOut()]);
+
+    await phone.signIn();
+
+    expect(api.diary.getRecords('meals')).toEqual([meal]);
+  });
 });
 
 describe('account deletion', () => {
