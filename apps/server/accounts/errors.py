@@ -15,7 +15,7 @@ class AccountDeletedError(AuthenticationFailed):
 
 class InvalidCredentialsError(ApiError):
     default_code = "invalid_credentials"
-    default_detail = "That email and password don't match."
+    default_detail = "That email and password don’t match."
 
 
 class EmailTakenError(ApiError):
@@ -26,13 +26,13 @@ class EmailTakenError(ApiError):
 
 class EmailConfirmedError(ApiError):
     default_code = "invalid"
-    default_detail = "Your email is already confirmed, so it can't be changed."
+    default_detail = "Your email is already confirmed, so it can’t be changed."
     field_name = "email"
 
 
 class LinkInvalidError(ApiError):
     default_code = "link_invalid"
-    default_detail = "This link doesn't work. Ask for a new one."
+    default_detail = "This link doesn’t work. Ask for a new one."
 
 
 class LinkExpiredError(ApiError):

@@ -12,7 +12,7 @@ from core.errors import ApiError
 
 class ReceiptRefusedError(ApiError):
     default_code = "receipt_refused"
-    default_detail = "We couldn't verify this purchase."
+    default_detail = "We couldn’t verify this purchase."
 
 
 def redeem_receipt(*, user: User, receipt: str) -> User:

@@ -18,13 +18,13 @@ class BabyDeletedError(ApiError):
 
 class UnknownBabyError(ApiError):
     default_code = "invalid"
-    default_detail = "This baby isn't in your diary."
+    default_detail = "This baby isn’t in your diary."
     field_name = "babyId"
 
 
 class BuiltInTriggerError(ApiError):
     default_code = "invalid"
-    default_detail = "Built-in triggers can't be changed."
+    default_detail = "Built-in triggers can’t be changed."
     field_name = "id"
 
 

@@ -12,7 +12,7 @@ JPEG_QUALITY = 85
 
 class InvalidPhotoError(ApiError):
     default_code = "invalid_photo"
-    default_detail = "That file isn't a photo we can read."
+    default_detail = "That file isn’t a photo we can read."
     field_name = "file"
 
 

@@ -37,7 +37,7 @@ export class ApiError extends Error {
 }
 
 export function buildUnreachableError(status: number | undefined): ApiError {
-  const message = "Couldn't reach Milktrail. Check your connection and try again.";
+  const message = 'Couldn’t reach Milktrail. Check your connection and try again.';
   return new ApiError({ code: 'unreachable', message, status });
 }
 

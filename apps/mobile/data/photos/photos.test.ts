@@ -59,7 +59,7 @@ describe('upload', () => {
 
     await phone.app.diary.discardFailedChange(symptom.id);
 
-    expect(message).toBe("The symptom is saved, but a photo couldn't be uploaded. Not an image.");
+    expect(message).toBe('The symptom is saved, but a photo couldn’t be uploaded. Not an image.');
     expect(phone.diary.symptoms).toEqual([{ ...symptom, photoIds: [] }]);
   });
 

@@ -17,6 +17,6 @@ export function describeRefusal(error: ApiError): SyncFailure {
 export function describePhotoRefusal(error: ApiError): SyncFailure {
   return {
     code: 'photo_refused',
-    message: `The symptom is saved, but a photo couldn't be uploaded. ${getReason(error)}`,
+    message: `The symptom is saved, but a photo couldn’t be uploaded. ${getReason(error)}`,
   };
 }

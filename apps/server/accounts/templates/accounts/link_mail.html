@@ -25,7 +25,7 @@
         >{{ action }}</a
       >
       <p style="margin: 24px 0 0; color: #5c655d; font-size: 13px">
-        If you didn't ask for it, you can ignore this email.
+        If you didn’t ask for it, you can ignore this email.
       </p>
     </div>
   </body>
