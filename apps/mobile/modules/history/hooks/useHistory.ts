@@ -1,8 +1,9 @@
 import { useIsFocused } from 'expo-router';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { useDiary } from '@/data';
 import { hasAnyEntry } from '@/domain/streaks';
+import { useDebouncedValue } from '@/shared/hooks/useDebouncedValue';
 import { useValueWhileFocused } from '@/shared/hooks/useValueWhileFocused';
 
 import { groupByDay, type HistoryItem } from '../groupByDay';
@@ -10,10 +11,11 @@ import { EMPTY_FILTER, searchEntries, type HistoryFilter } from '../searchEntrie
 import type { TextCache } from '../wordMatchers';
 
 export const PAGE_ENTRY_COUNT = 60;
+const SEARCH_DEBOUNCE_MS = 100;
 
 interface History {
   filter: HistoryFilter;
-  /** The filter that `items` reflect, which follows `filter` one render later. */
+  /** The filter that `items` reflect, whose query follows that of `filter` when typing pauses. */
   appliedFilter: HistoryFilter;
   updateFilter: (update: Partial<HistoryFilter>) => void;
   items: HistoryItem[];
@@ -24,8 +26,15 @@ interface History {
 export function useHistory(): History {
   const diary = useValueWhileFocused(useDiary());
   const [search, setSearch] = useState({ filter: EMPTY_FILTER, limit: PAGE_ENTRY_COUNT });
-  // The field shows a keystroke first, and the list follows.
-  const { filter, limit } = useDeferredValue(search);
+  const { limit } = search;
+  const { collection, startDate, endDate } = search.filter;
+  // Not useDeferredValue: FlashList mutates its layout during a render, and crashes after React
+  // discards one.
+  const query = useDebouncedValue(search.filter.query, SEARCH_DEBOUNCE_MS);
+  const filter = useMemo(
+    () => ({ query, collection, startDate, endDate }),
+    [query, collection, startDate, endDate],
+  );
   const [textCache] = useState<TextCache>(() => new Map());
   const entries = useMemo(
     () => searchEntries(diary, textCache, filter, limit),
