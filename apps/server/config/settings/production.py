@@ -1,6 +1,8 @@
 """Production settings. A variable read without a default is required at startup."""
 
 from django.core.exceptions import ImproperlyConfigured
+from redis.asyncio.retry import Retry
+from redis.backoff import NoBackoff
 
 from config.settings.base import *
 from config.settings.base import REST_FRAMEWORK, build_database_settings, env
@@ -32,7 +34,8 @@ CHANNEL_LAYERS = {
     "default": {
         # `RedisChannelLayer` drops idle sockets with a read timeout under redis-py 8.
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-        "CONFIG": {"hosts": [REDIS_URL]},
+        # The retry replaces a connection that a Redis restart has left stale.
+        "CONFIG": {"hosts": [{"address": REDIS_URL, "retry": Retry(NoBackoff(), retries=1)}]},
     }
 }
 CELERY_BROKER_URL = REDIS_URL
