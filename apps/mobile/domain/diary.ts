@@ -20,7 +20,7 @@ export const EMPTY_DIARY: Diary = {
   badges: [],
 };
 
-export const SORT_KEY_GETTERS: { [C in Collection]: (record: RecordByCollection[C]) => string } = {
+const SORT_KEY_GETTERS: { [C in Collection]: (record: RecordByCollection[C]) => string } = {
   babies: (baby) => baby.birthDate,
   triggers: (trigger) => trigger.createdAt,
   favorites: (favorite) => favorite.name.toLowerCase(),

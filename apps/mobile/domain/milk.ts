@@ -8,7 +8,7 @@ export const MILK_TRANSFER_START_HOURS = 2;
 export const MILK_TRANSFER_END_HOURS = 24;
 
 /** Ounces are stored as whole millilitres, so bottles can sum to this much off their batch. */
-export const ROUNDING_TOLERANCE_ML = 3;
+const ROUNDING_TOLERANCE_ML = 3;
 
 export type BatchStatus = 'stored' | 'partly_used' | 'used' | 'discarded';
 

@@ -3,7 +3,7 @@ import { type Diary, getRecordsInRange } from './diary';
 import type { CalendarDate } from './records';
 
 /** Bounds the work after each save. It is twice the longest streak that earns a badge. */
-export const STREAK_LOOKBACK_DAYS = 60;
+const STREAK_LOOKBACK_DAYS = 60;
 
 const TIMED_COLLECTIONS = [
   'meals',

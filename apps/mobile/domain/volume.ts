@@ -25,7 +25,7 @@ function roundToOunceFraction(volumeMl: number, denominator: number): number {
 }
 
 /** Ounces are rounded to a tenth, except for the quarter ounces that bottles are marked in. */
-export function convertFromMl(volumeMl: number, unit: VolumeUnit): number {
+function convertFromMl(volumeMl: number, unit: VolumeUnit): number {
   if (unit === 'ml') return volumeMl;
   const quarterOunces = roundToOunceFraction(volumeMl, 4);
   const isQuarterOunce = convertToMl(quarterOunces, 'oz') === volumeMl;

@@ -1,9 +1,4 @@
-export {
-  classifySignal,
-  isSignalElevated,
-  MIN_BASELINE_DAY_COUNT,
-  MIN_EXPOSURE_COUNT,
-} from './classification';
+export { classifySignal, isSignalElevated, MIN_EXPOSURE_COUNT } from './classification';
 export { REACTION_WINDOW_BY_SOURCE } from './lagIntervals';
 export { summarizeEpisodes } from './episodeSummary';
 export { buildExposureChain, type ChainEntry } from './exposureChain';

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -20,14 +20,17 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const themeName = useThemeName();
   const colors = useColors();
   const isMotionReduced = useReducedMotion();
+  // The library positions a sheet once, so a resized window (split screen) needs a new one.
+  const { height: windowHeight } = useWindowDimensions();
 
   useEffect(() => {
     Keyboard.dismiss();
     sheetRef.current?.show();
-  }, []);
+  }, [windowHeight]);
 
   return (
     <ActionSheet
+      key={windowHeight}
       ref={sheetRef}
       gestureEnabled
       // No sheet has a text input, and this handler takes a closing iOS keyboard for an open one.

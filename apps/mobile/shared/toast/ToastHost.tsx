@@ -39,7 +39,7 @@ export function ToastHost(): ReactNode {
         <ThemeScope themeName="dark">
           <View
             role="status"
-            className="min-h-[52px] flex-row items-center rounded-field border border-border bg-muted pl-4"
+            className="min-h-[52px] flex-row items-center rounded-field border border-primary bg-primarySoft pl-4"
           >
             <AppText variant="control" className="flex-1 py-2 pr-4">
               {visibleToast.message}

@@ -10,7 +10,7 @@ import { groupByDay, type HistoryItem } from '../groupByDay';
 import { EMPTY_FILTER, searchEntries, type HistoryFilter } from '../searchEntries';
 import type { TextCache } from '../wordMatchers';
 
-export const PAGE_ENTRY_COUNT = 60;
+const PAGE_ENTRY_COUNT = 60;
 const SEARCH_DEBOUNCE_MS = 100;
 
 interface History {
