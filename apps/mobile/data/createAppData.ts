@@ -1,3 +1,4 @@
+import type { Diary } from '@/domain/diary';
 import type { Change } from '@/domain/changes';
 
 import type { DataPlatform, DataServices } from './platform';
@@ -27,6 +28,8 @@ export interface PhotoActions {
 
 export interface AppData {
   stores: Stores;
+  /** The current diary, for code that must not render again when it changes. */
+  getDiary(): Diary;
   session: SessionActions;
   diary: DiaryActions;
   photos: PhotoActions;
@@ -46,6 +49,7 @@ export function createAppData(services: DataServices, platform: DataPlatform): A
 
   return {
     stores,
+    getDiary: () => stores.diary.getState().diary,
     preferences,
     session: createSessionActions(manager, services.clock),
     diary: {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Glyph } from '@/shared/icons/types';
@@ -11,11 +11,16 @@ interface IconProps {
   color?: ColorName;
 }
 
-export function Icon({ glyph: GlyphComponent, size = 20, color = 'text' }: IconProps): ReactNode {
+// An SVG is the costliest part of most controls, and its props rarely change.
+export const Icon = memo(function Icon({
+  glyph: GlyphComponent,
+  size = 20,
+  color = 'text',
+}: IconProps): ReactNode {
   const colors = useColors();
   return (
     <View aria-hidden>
       <GlyphComponent size={size} color={colors[color]} strokeWidth={2} />
     </View>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { useRecord } from '@/data';
+import { useAppData } from '@/data';
 import type { Collection, RecordByCollection } from '@/domain/records';
 
 /**
@@ -12,6 +12,9 @@ export function useEditedRecord<C extends Collection>(
   collection: C,
 ): RecordByCollection[C] | undefined {
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const [record] = useState(useRecord(collection, id));
+  const { getDiary } = useAppData();
+  const [record] = useState(() =>
+    id ? getDiary()[collection].findLast((record) => record.id === id) : undefined,
+  );
   return record;
 }

@@ -92,19 +92,26 @@ function SmallTile({ collection, onSelect }: TileProps): ReactNode {
   );
 }
 
-export function QuickAddGrid({ onSelect }: QuickAddGridProps): ReactNode {
-  const baby = useSelectedBaby();
+// These two read the diary themselves, so that a save renders one tile and not the whole grid.
+function MealTile({ onSelect }: QuickAddGridProps): ReactNode {
   const lastMeal = useCollection('meals').at(-1);
+  return <LargeTile collection="meals" lastLoggedAt={lastMeal?.eatenAt} onSelect={onSelect} />;
+}
+
+function SymptomTile({ onSelect }: QuickAddGridProps): ReactNode {
+  const baby = useSelectedBaby();
   const lastSymptom = useCollection('symptoms').findLast(({ babyId }) => babyId === baby?.id);
+  return (
+    <LargeTile collection="symptoms" lastLoggedAt={lastSymptom?.startedAt} onSelect={onSelect} />
+  );
+}
+
+export function QuickAddGrid({ onSelect }: QuickAddGridProps): ReactNode {
   return (
     <View className="gap-2.5">
       <View className="flex-row gap-2.5">
-        <LargeTile collection="meals" lastLoggedAt={lastMeal?.eatenAt} onSelect={onSelect} />
-        <LargeTile
-          collection="symptoms"
-          lastLoggedAt={lastSymptom?.startedAt}
-          onSelect={onSelect}
-        />
+        <MealTile onSelect={onSelect} />
+        <SymptomTile onSelect={onSelect} />
       </View>
       <View className="flex-row gap-2">
         {SMALL_TILE_COLLECTIONS.map((collection) => (
