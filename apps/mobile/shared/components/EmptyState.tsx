@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { MascotDisc, type MascotPose } from './Mascot';
 
 const MASCOT_SIZES = { regular: 184, small: 112 };
+
+/** In a shorter window, the regular mascot pushes the action out of view. */
+const REGULAR_SIZE_MIN_WINDOW_HEIGHT = 640;
 
 interface EmptyStateProps {
   pose: MascotPose;
@@ -23,9 +26,10 @@ export function EmptyState({
   size = 'regular',
   children,
 }: EmptyStateProps): ReactNode {
+  const isWindowShort = useWindowDimensions().height < REGULAR_SIZE_MIN_WINDOW_HEIGHT;
   return (
     <View className="grow items-center justify-center gap-4 px-4 py-3">
-      <MascotDisc pose={pose} size={MASCOT_SIZES[size]} />
+      <MascotDisc pose={pose} size={MASCOT_SIZES[isWindowShort ? 'small' : size]} />
       <View className="max-w-full gap-1.5">
         <AppText role="heading" variant="heading" className="text-center">
           {title}

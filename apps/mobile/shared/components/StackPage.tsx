@@ -4,6 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ScrollFade } from './ScrollFade';
 
 /** Leaves room under the focused field for its error or its suggestions. */
 const FOCUSED_FIELD_MARGIN = 80;
@@ -46,6 +47,7 @@ export function StackPage({
             className="gap-2 bg-surface px-4 py-3"
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
+            <ScrollFade height={16} bottom="100%" />
             {footer}
           </View>
         </KeyboardStickyView>

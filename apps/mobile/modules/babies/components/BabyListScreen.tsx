@@ -8,11 +8,9 @@ import { toCalendarDate } from '@/domain/calendar';
 import { getFeedingMode } from '@/domain/feedingMode';
 import type { Baby } from '@/domain/records';
 import { SyncTag } from '@/modules/timeline';
-import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
-import { Card } from '@/shared/components/Card';
 import { ListRow } from '@/shared/components/ListRow';
-import { MascotDisc } from '@/shared/components/Mascot';
+import { MascotCard } from '@/shared/components/MascotCard';
 import { RowGroup } from '@/shared/components/RowGroup';
 import { StackPage } from '@/shared/components/StackPage';
 import { Tag } from '@/shared/components/Tag';
@@ -55,12 +53,11 @@ export function BabyListScreen(): ReactNode {
           <BabyRow key={baby.id} baby={baby} />
         ))}
       </RowGroup>
-      <Card variant="filled" className="flex-row items-center gap-4">
-        <MascotDisc pose="welcome" size={76} />
-        <AppText variant="secondary" className="flex-1">
-          Log your meals and pumping once. Each baby gets their own feeds, symptoms and Insights.
-        </AppText>
-      </Card>
+      <MascotCard
+        pose="welcome"
+        title="Log your meals once"
+        message="Each baby gets their own feeds, symptoms and Insights."
+      />
     </StackPage>
   );
 }

@@ -8,10 +8,9 @@ import { BabyField } from '@/modules/babies';
 import { UpgradeSheet, usePlan } from '@/modules/subscription';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
-import { Card } from '@/shared/components/Card';
-import { EmptyState } from '@/shared/components/EmptyState';
 import { IconTile } from '@/shared/components/IconTile';
 import { ListRow } from '@/shared/components/ListRow';
+import { MascotCard } from '@/shared/components/MascotCard';
 import { ErrorNotice } from '@/shared/components/Notice';
 import { RowGroup } from '@/shared/components/RowGroup';
 import { Section } from '@/shared/components/Section';
@@ -72,9 +71,11 @@ export function ExportScreen(): ReactNode {
 
   return (
     <StackPage title="Export" footer={footer}>
-      <Card variant="filled" className="p-1">
-        <EmptyState size="small" pose="caring" title="Bring it to your appointment" />
-      </Card>
+      <MascotCard
+        pose="caring"
+        title="For your next appointment"
+        message="Share the diary with your baby’s care provider."
+      />
       <BabyField control={control} name="babyId" />
       <RangeField range={range} onChange={setRange} error={rangeProblem} />
       <Section title="Format">

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import History from 'lucide-react-native/icons/history';
@@ -12,9 +11,9 @@ import { twMerge } from 'tailwind-merge';
 import { QuickAddSheet } from '@/modules/today';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
+import { ScrollFade } from '@/shared/components/ScrollFade';
 import { useTabBarLayout } from '@/shared/components/TabPage';
 import type { Glyph } from '@/shared/icons/types';
-import { useColors } from '@/shared/theme/ThemeScope';
 
 interface Tab {
   routeName: string;
@@ -65,7 +64,6 @@ function TabButton({ tab, isSelected, onPress }: TabButtonProps): ReactNode {
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { height, bottom, clearance } = useTabBarLayout();
-  const { surface } = useColors();
   const [isQuickAddOpen, setIsQuickAddOpen] = useState(false);
 
   const renderTab = (tab: Tab): ReactNode => (
@@ -79,12 +77,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
   return (
     <>
-      <LinearGradient
-        colors={[`${surface}00`, surface]}
-        locations={[0, 0.4]}
-        pointerEvents="none"
-        style={{ position: 'absolute', left: 0, right: 0, bottom: 0, height: clearance }}
-      />
+      <ScrollFade height={clearance} bottom={0} />
       <View
         role="tablist"
         className="absolute left-3.5 right-3.5 flex-row rounded-card border border-border bg-background px-1"

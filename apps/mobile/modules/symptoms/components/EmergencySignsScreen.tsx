@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/shared/components/AppText';
-import { EmptyState } from '@/shared/components/EmptyState';
+import { PageHeading } from '@/shared/components/PageHeading';
 import { StackPage } from '@/shared/components/StackPage';
 
 import { EmergencySignList } from './EmergencySignList';
@@ -9,11 +9,9 @@ import { EmergencySignList } from './EmergencySignList';
 export function EmergencySignsScreen(): ReactNode {
   return (
     <StackPage title="Emergency care">
-      <EmptyState
-        size="small"
-        pose="caring"
-        title="Get help right away for any of these"
-        message="Call your local emergency number or go to the emergency room."
+      <PageHeading
+        title="Get help right away"
+        message="For any of these, call your local emergency number or go to the emergency room."
       />
       <EmergencySignList />
       <AppText variant="secondary" className="grow text-center">

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useRecord } from '@/data';
 import { Button } from '@/shared/components/Button';
-import { Card } from '@/shared/components/Card';
-import { EmptyState } from '@/shared/components/EmptyState';
+import { MascotCard } from '@/shared/components/MascotCard';
 import { Section } from '@/shared/components/Section';
 import { StackPage } from '@/shared/components/StackPage';
 import { closeScreen } from '@/shared/navigation';
@@ -21,14 +20,12 @@ export function SymptomAdviceScreen(): ReactNode {
       exitKind="close"
       footer={<Button label="Got it" onPress={closeScreen} />}
     >
-      <Card variant="filled" className="px-0">
-        <EmptyState
-          size="small"
-          pose="caring"
-          title={`Contact ${babyName}’s clinician today`}
-          message={`${finding} has many causes, and a clinician should hear about it the same day.`}
-        />
-      </Card>
+      <MascotCard
+        pose="caring"
+        title={`Contact ${babyName}’s clinician today`}
+        message={`${finding} has many causes, and a clinician should hear about it the same day.`}
+      />
+
       <Section title="Get emergency care right away for">
         <EmergencySignList />
       </Section>

@@ -1,28 +1,14 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { addDays } from '@/domain/calendar';
 import type { CalendarDate } from '@/domain/records';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
-import { Card } from '@/shared/components/Card';
-import { MascotDisc } from '@/shared/components/Mascot';
+import { MascotCard } from '@/shared/components/MascotCard';
 import { Section } from '@/shared/components/Section';
 
 import { DayEntries } from './DayEntries';
-
-function EmptyToday(): ReactNode {
-  return (
-    <Card variant="filled" className="flex-row items-center gap-4">
-      <MascotDisc pose="asleep" size={76} />
-      <View className="flex-1 gap-0.5">
-        <AppText variant="section">Nothing logged yet today</AppText>
-        <AppText variant="secondary">Start with what you ate last. It takes a few taps.</AppText>
-      </View>
-    </Card>
-  );
-}
 
 interface TimelineProps {
   today: CalendarDate;
@@ -33,7 +19,16 @@ export function Timeline({ today }: TimelineProps): ReactNode {
   return (
     <>
       <Section title="Timeline">
-        <DayEntries date={today} emptyState={<EmptyToday />} />
+        <DayEntries
+          date={today}
+          emptyState={
+            <MascotCard
+              pose="asleep"
+              title="Nothing logged yet today"
+              message="Start with what you ate last. It takes a few taps."
+            />
+          }
+        />
       </Section>
       {isYesterdayVisible ? (
         <Section title="Yesterday">

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { openEditor } from '@/modules/timeline';
 import { Button } from '@/shared/components/Button';
@@ -8,15 +7,11 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import { explainUnreachedMeals, UNREACHED_MEALS_TITLE } from '../../text/unreachedMeals';
 import type { Analysis } from '../../types';
 
-/** On a shorter screen, the regular mascot pushes the button under the tab bar. */
-const REGULAR_SIZE_MIN_WINDOW_HEIGHT = 640;
-
 interface EmptyInsightsProps {
   analysis: Analysis;
 }
 
 export function EmptyInsights({ analysis: { baby, insights } }: EmptyInsightsProps): ReactNode {
-  const size = useWindowDimensions().height < REGULAR_SIZE_MIN_WINDOW_HEIGHT ? 'small' : 'regular';
   const reason = insights.unreachedMealsReason;
   const action =
     reason === 'no_batch_bottles' ? (
@@ -28,7 +23,6 @@ export function EmptyInsights({ analysis: { baby, insights } }: EmptyInsightsPro
     return (
       <EmptyState
         pose="search"
-        size={size}
         title={UNREACHED_MEALS_TITLE}
         message={explainUnreachedMeals(reason, baby.name)}
       >
@@ -39,7 +33,6 @@ export function EmptyInsights({ analysis: { baby, insights } }: EmptyInsightsPro
   return (
     <EmptyState
       pose="search"
-      size={size}
       title="Log meals and symptoms for a week to see patterns"
       message={
         insights.loggedDayCount > 0
