@@ -1,4 +1,3 @@
-import re
 from pathlib import Path
 
 from django.conf import settings
@@ -6,10 +5,6 @@ from django.conf import settings
 
 def get_error(response):
     return response.status_code, response.json()["code"]
-
-
-def extract_link_code(mail_text):
-    return re.search(r"/auth/open#code=([\w-]+)", mail_text)[1]
 
 
 def list_stored_files():

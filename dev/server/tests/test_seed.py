@@ -10,6 +10,10 @@ from testing.factories import create_client, create_record, pull_page
 EVENING = datetime(2027, 1, 12, 22, tzinfo=UTC)
 
 
+def pull_meals(client):
+    return pull_page(client)["records"]["meals"]
+
+
 @pytest.fixture
 def demo_client(db, settings, tmp_path, time_machine):
     settings.MEDIA_ROOT = tmp_path
@@ -19,7 +23,7 @@ def demo_client(db, settings, tmp_path, time_machine):
 
 
 @pytest.mark.parametrize("account", SAMPLE_ACCOUNTS, ids=lambda account: account.email)
-def test_api_would_accept_every_record(account, time_machine):
+def test_every_sample_record_passes_validation(account, time_machine):
     time_machine.move_to(EVENING.replace(hour=5), tick=False)
 
     with timezone.override("America/Chicago"):
@@ -50,19 +54,34 @@ def test_later_run_moves_the_diary_up_to_now(demo_client, time_machine):
 
     seed_accounts()
 
-    meal_times = sorted(meal["eatenAt"] for meal in pull_page(demo_client)["records"]["meals"])
+    meal_times = sorted(meal["eatenAt"] for meal in pull_meals(demo_client))
     assert (meal_times[0][:10], meal_times[-1][:13]) == ("2026-11-19", "2027-01-17T07")
 
 
-def test_later_run_keeps_added_edited_and_deleted_records(demo_client, time_machine):
-    first_meal, second_meal, *_ = pull_page(demo_client)["records"]["meals"]
-    edited_meal = demo_client.post("/meals", first_meal | {"name": "Edited"}).json()
-    added_meal = create_record(demo_client, "meals")
-    demo_client.delete(f"/meals/{second_meal['id']}")
+def test_later_run_keeps_an_edited_record(demo_client, time_machine):
+    [meal, *_] = pull_meals(demo_client)
+    edited_meal = demo_client.post("/meals", meal | {"name": "Edited"}).json()
     time_machine.shift(timedelta(days=1))
 
     seed_accounts()
 
-    meal_by_id = {meal["id"]: meal for meal in pull_page(demo_client)["records"]["meals"]}
-    actual_meals = [meal_by_id.get(meal["id"]) for meal in (edited_meal, added_meal, second_meal)]
-    assert actual_meals == [edited_meal, added_meal, None]
+    assert edited_meal in pull_meals(demo_client)
+
+
+def test_later_run_keeps_an_added_record(demo_client, time_machine):
+    added_meal = create_record(demo_client, "meals")
+    time_machine.shift(timedelta(days=1))
+
+    seed_accounts()
+
+    assert added_meal in pull_meals(demo_client)
+
+
+def test_later_run_does_not_restore_a_deleted_record(demo_client, time_machine):
+    [deleted_meal, *_] = pull_meals(demo_client)
+    demo_client.delete(f"/meals/{deleted_meal['id']}")
+    time_machine.shift(timedelta(days=1))
+
+    seed_accounts()
+
+    assert deleted_meal["id"] not in [meal["id"] for meal in pull_meals(demo_client)]

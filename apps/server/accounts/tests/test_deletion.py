@@ -82,9 +82,7 @@ def test_erasure_resumes_after_storage_failure(api_client, monkeypatch):
     assert list_stored_files() == []
 
 
-def test_storage_failure_holds_back_only_its_own_account(
-    api_client, other_client, user, monkeypatch
-):
+def test_storage_failure_blocks_only_its_own_account(api_client, other_client, user, monkeypatch):
     def fail_for_one_user(*, user_id):
         if user_id == user.id:
             raise OSError("Storage is unreachable.")
@@ -98,13 +96,13 @@ def test_storage_failure_holds_back_only_its_own_account(
     assert list(User.objects.all()) == [user]
 
 
-def test_other_phones_learn_of_the_deletion_at_once(api_client, user):
+def test_other_sessions_get_account_deleted_before_erasure(api_client, user):
     create_client(user).delete("/account")
 
     assert get_error(api_client.get("/sync")) == (401, "account_deleted")
 
 
-def test_other_phones_learn_of_the_deletion_after_erasure(api_client, user):
+def test_other_sessions_get_account_deleted_after_erasure(api_client, user):
     create_client(user).delete("/account")
 
     erase_deleted_accounts()
@@ -112,7 +110,7 @@ def test_other_phones_learn_of_the_deletion_after_erasure(api_client, user):
     assert get_error(api_client.get("/sync")) == (401, "account_deleted")
 
 
-def test_user_missing_from_a_restored_backup_does_not_wipe_the_phone(api_client, user):
+def test_user_missing_from_a_restored_backup_is_not_reported_as_deleted(api_client, user):
     user.delete()
 
     assert get_error(api_client.get("/sync")) == (401, "not_authenticated")
@@ -125,7 +123,7 @@ def test_write_authenticated_before_the_deletion_is_refused(api_client, user):
         lock_user(user)
 
 
-def test_email_can_sign_up_again_at_once(api_client, anonymous_client, user):
+def test_email_can_sign_up_again_before_erasure(api_client, anonymous_client, user):
     api_client.delete("/account")
 
     response = anonymous_client.post("/auth/signup", {"email": user.email, "password": PASSWORD})

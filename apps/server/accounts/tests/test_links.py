@@ -6,9 +6,9 @@ from django.utils import timezone
 
 from accounts.links import create_link_url
 from accounts.models import SignInLink
-from devserver.checks.smtp import run_smtp_server
+from devserver.checks.smtp import extract_link_code, run_smtp_server
 from testing.factories import PASSWORD, UserFactory, build_client, create_client
-from testing.helpers import extract_link_code, get_error
+from testing.helpers import get_error
 
 
 def create_code(email):
@@ -64,20 +64,25 @@ def test_unknown_code_is_invalid(anonymous_client):
     assert get_error(verify_code(anonymous_client, "unknown")) == (400, "link_invalid")
 
 
-def test_first_link_sign_in_revokes_earlier_tokens_and_password(anonymous_client, api_client, user):
+def test_first_link_sign_in_revokes_the_earlier_password(anonymous_client, user):
     response = verify_code(anonymous_client, create_code(user.email))
 
     assert response.json()["account"]["hasPassword"] is False
+
+
+def test_first_link_sign_in_revokes_earlier_tokens(anonymous_client, api_client, user):
+    verify_code(anonymous_client, create_code(user.email))
+
     assert get_error(api_client.get("/account")) == (401, "not_authenticated")
 
 
 def test_link_sign_in_to_confirmed_account_revokes_nothing(anonymous_client):
     user = UserFactory(is_email_confirmed=True)
-    other_phone = create_client(user)
+    other_session_client = create_client(user)
 
     verify_code(anonymous_client, create_code(user.email))
 
-    assert other_phone.get("/account").json()["hasPassword"] is True
+    assert other_session_client.get("/account").json()["hasPassword"] is True
 
 
 def test_link_opened_while_signed_in_only_confirms(api_client, user):

@@ -17,8 +17,9 @@ def sign_in(client, email, password=PASSWORD, **extra):
 def test_sign_up_starts_a_14_day_trial(anonymous_client):
     account = sign_up(anonymous_client).json()["account"]
 
-    trial_end, creation = (datetime.fromisoformat(account[k]) for k in ("trialEndsAt", "createdAt"))
-    assert round((trial_end - creation) / timedelta(hours=1)) == 14 * 24
+    trial_ends_at = datetime.fromisoformat(account["trialEndsAt"])
+    created_at = datetime.fromisoformat(account["createdAt"])
+    assert round((trial_ends_at - created_at) / timedelta(hours=1)) == 14 * 24
 
 
 def test_sign_up_token_authenticates(anonymous_client):
@@ -63,24 +64,34 @@ def test_sign_in_ignores_a_stale_token(user):
     assert sign_in(build_client("stale"), user.email).status_code == 200
 
 
-def test_new_password_replaces_the_old_one(api_client, anonymous_client, user):
+def test_new_password_signs_in(api_client, anonymous_client, user):
     api_client.put("/account/password", {"password": "new password"})
 
     assert sign_in(anonymous_client, user.email, "new password").status_code == 200
+
+
+def test_new_password_revokes_the_old_one(api_client, anonymous_client, user):
+    api_client.put("/account/password", {"password": "new password"})
+
     assert sign_in(anonymous_client, user.email).status_code == 400
 
 
-def test_new_password_signs_out_only_other_phones(api_client, user):
-    other_phone = create_client(user)
+def test_new_password_revokes_other_sessions(api_client, user):
+    other_session_client = create_client(user)
 
     api_client.put("/account/password", {"password": "new password"})
 
-    assert get_error(other_phone.get("/account")) == (401, "not_authenticated")
+    assert get_error(other_session_client.get("/account")) == (401, "not_authenticated")
+
+
+def test_new_password_keeps_the_current_session(api_client):
+    api_client.put("/account/password", {"password": "new password"})
+
     assert api_client.get("/account").status_code == 200
 
 
 @pytest.mark.usefixtures("production_throttle_rates")
-def test_sign_in_is_throttled_per_email_across_addresses(anonymous_client, user):
+def test_sign_in_is_throttled_per_email_across_ip_addresses(anonymous_client, user):
     for index in range(20):
         sign_in(anonymous_client, user.email, "wrong", REMOTE_ADDR=f"192.0.2.{index}")
 

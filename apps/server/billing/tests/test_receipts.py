@@ -45,8 +45,13 @@ def test_expired_receipt_is_refused(api_client, set_receipt_expiry):
     assert get_error(verify_receipt(api_client)) == (400, "receipt_refused")
 
 
-def test_refused_receipt_leaves_the_plan_unchanged(api_client):
+def test_forged_receipt_is_refused(api_client):
     assert get_error(verify_receipt(api_client, "forged")) == (400, "receipt_refused")
+
+
+def test_refused_receipt_leaves_the_plan_unchanged(api_client):
+    verify_receipt(api_client, "forged")
+
     assert api_client.get("/account").json()["proExpiresAt"] is None
 
 

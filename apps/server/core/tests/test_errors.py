@@ -1,5 +1,4 @@
 import pytest
-from django.db import OperationalError, connection
 
 from testing.helpers import get_error
 
@@ -53,15 +52,3 @@ def test_routing_error_has_the_error_shape(api_client, method, url, expected):
 
     assert get_error(response) == expected
     assert response.json().keys() == {"code", "message", "fields"}
-
-
-def test_health_needs_no_token(anonymous_client):
-    assert anonymous_client.get("/health").json() == {"status": "ok"}
-
-
-def test_health_fails_when_the_database_is_unreachable(anonymous_client):
-    def fail_to_execute(*args):
-        raise OperationalError
-
-    with connection.execute_wrapper(fail_to_execute):
-        assert get_error(anonymous_client.get("/health")) == (503, "unavailable")

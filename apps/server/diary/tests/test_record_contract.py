@@ -8,7 +8,9 @@ from diary.record_types import RECORD_TYPES
 from testing.factories import build_payload, create_id, create_record, post_record, pull_page
 from testing.helpers import get_error
 
-COLLECTION_BY_PATH = {item.url_path: item.collection.value for item in RECORD_TYPES}
+COLLECTION_BY_PATH = {
+    record_type.url_path: record_type.collection.value for record_type in RECORD_TYPES
+}
 EDIT_BY_PATH = {
     "babies": {"name": "Nora"},
     "triggers": {"isArchived": True},
@@ -113,6 +115,12 @@ def test_another_user_cannot_delete(api_client, other_client, path):
     other_client.delete(f"/{path}/{record['id']}")
 
     assert pull_records(api_client, path) == [record]
+
+
+def test_tombstone_of_another_user_does_not_reject_a_save(api_client, other_client, path):
+    record = create_record(api_client, path)
+    other_client.delete(f"/{path}/{record['id']}")
+
     assert api_client.post(f"/{path}", record).status_code == 200
 
 

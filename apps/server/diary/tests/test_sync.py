@@ -47,7 +47,7 @@ def test_pull_returns_only_changes_after_cursor(api_client):
 
 
 @pytest.mark.usefixtures("small_pages")
-def test_full_page_reports_more(api_client):
+def test_full_page_sets_has_more(api_client):
     meals = [create_record(api_client, "meals") for _ in range(4)]
 
     page = pull_page(api_client)
@@ -101,7 +101,9 @@ def test_concurrent_writes_during_paged_pulls_skip_no_row(user, api_client):
         meals = [create_record(client, "meals") for _ in range(15)]
         for meal in meals[:3]:
             client.delete(f"/meals/{meal['id']}")
-        edited_meals = [client.post("/meals", m | {"name": "Edited"}).json() for m in meals[3:8]]
+        edited_meals = [
+            client.post("/meals", meal | {"name": "Edited"}).json() for meal in meals[3:8]
+        ]
         return edited_meals + meals[8:]
 
     replica = Replica(api_client)

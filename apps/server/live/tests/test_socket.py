@@ -87,7 +87,7 @@ def test_invalid_first_message_closes_the_socket(websocket, message):
     assert receive_close_code(websocket) == 4401
 
 
-def test_silent_socket_is_closed(address, monkeypatch):
+def test_socket_without_a_token_is_closed_after_the_timeout(address, monkeypatch):
     monkeypatch.setattr(consumers, "AUTHENTICATION_TIMEOUT_SECONDS", 0)
 
     with connect(f"ws://{address}/live", proxy=None) as websocket:

@@ -16,7 +16,7 @@ def send_request(client, message="Help", request_id=None):
     return client.post("/support", {"id": request_id or create_id(), "message": message})
 
 
-def test_message_is_mailed_as_plain_text(api_client, user, settings):
+def test_message_is_mailed_as_plain_text(api_client):
     message = '<b>jam</b>, Crème "light"\nBcc: eve@example.com 😢'
 
     send_request(api_client, message)
@@ -24,6 +24,12 @@ def test_message_is_mailed_as_plain_text(api_client, user, settings):
     [sent_mail] = mail.outbox
     assert sent_mail.body.startswith(message)
     assert sent_mail.message().get_content_type() == "text/plain"
+
+
+def test_message_cannot_change_the_recipient_or_reply_address(api_client, user, settings):
+    send_request(api_client, "Help\nBcc: eve@example.com")
+
+    [sent_mail] = mail.outbox
     assert (sent_mail.recipients(), sent_mail.reply_to) == ([settings.SUPPORT_EMAIL], [user.email])
 
 
@@ -58,7 +64,7 @@ def test_pro_plan_is_accepted_after_the_trial():
     assert send_request(client).status_code == 204
 
 
-def test_periodic_task_mails_what_an_smtp_outage_left(api_client, monkeypatch):
+def test_periodic_task_mails_requests_after_an_smtp_outage(api_client, monkeypatch):
     def fail_to_send(message):
         raise SMTPServerDisconnected
 

@@ -10,7 +10,13 @@ from aiosmtpd.smtp import SMTP, Envelope, Session
 
 from devserver.checks.processes import LOOPBACK_HOST, find_free_port
 
+STARTUP_TIMEOUT_SECONDS = 30
 RECEIVE_TIMEOUT_SECONDS = 90
+
+
+def extract_link_code(mail_text: str) -> str:
+    [code] = re.findall(r"/auth/open#code=([\w-]+)", mail_text)
+    return str(code)
 
 
 class Inbox:
@@ -30,14 +36,15 @@ class Inbox:
         content = envelope.original_content or b""
         body = email.message_from_bytes(content, policy=email.policy.default).get_body(["plain"])
         assert body is not None
-        [code] = re.findall(r"/auth/open#code=([\w-]+)", body.get_content())
-        return str(code)
+        return extract_link_code(body.get_content())
 
 
 @contextmanager
 def run_smtp_server() -> Iterator[Inbox]:
     inbox = Inbox()
-    controller = Controller(inbox, hostname=LOOPBACK_HOST, port=inbox.port, ready_timeout=30)
+    controller = Controller(
+        inbox, hostname=LOOPBACK_HOST, port=inbox.port, ready_timeout=STARTUP_TIMEOUT_SECONDS
+    )
     controller.start()
     try:
         yield inbox
