@@ -36,7 +36,7 @@ def sign_in_with_link(*, code: str, current_session: Session | None) -> Session:
         session.user = user
     else:
         if not user.is_email_confirmed:
-            # Whoever signed up with this address never proved that it was theirs.
+            # The email was unconfirmed, so the sessions and password may be another person's.
             user.sessions.all().delete()
             user.set_unusable_password()
         session = Session.objects.create(user=user)

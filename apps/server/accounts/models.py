@@ -59,8 +59,8 @@ class SignInLink(models.Model):
 class DeletionMarker(models.Model):
     """The digest of a deleted account's random id, which only that account's tokens can match.
 
-    `account_deleted` makes a phone wipe its diary, so a missing user row is not evidence enough:
-    a database restored from a backup lacks users too.
+    `account_deleted` makes a phone wipe its diary, so a missing user row must not cause it: a
+    database restored from a backup can lack users too.
     """
 
     user_id_digest = models.CharField(primary_key=True, max_length=64)

@@ -49,14 +49,14 @@ def update_account(
 ) -> User:
     user = lock_user(user)
     if email is not None:
-        _correct_email(user, email)
+        _change_email(user, email)
     if disclaimer_accepted_at is not None:
         user.disclaimer_accepted_at = disclaimer_accepted_at
         user.save(update_fields=["disclaimer_accepted_at"])
     return user
 
 
-def _correct_email(user: User, email: str) -> None:
+def _change_email(user: User, email: str) -> None:
     if user.is_email_confirmed:
         raise EmailConfirmedError
     if email != user.email:
@@ -83,7 +83,7 @@ def set_password(*, session: Session, password: str) -> None:
 
 @transaction.atomic
 def delete_account(*, user: User) -> None:
-    """Lock the account and release its address. `erase_deleted_accounts` removes its data."""
+    """Disable the account and release its email. `erase_deleted_accounts` removes its data."""
     user = lock_user(user)
     DeletionMarker.objects.create(user_id_digest=compute_digest(str(user.id)))
     SignInLink.objects.filter(email=user.email).delete()
@@ -91,7 +91,7 @@ def delete_account(*, user: User) -> None:
     user.email = f"{user.id}@deleted.invalid"
     user.deleted_at = timezone.now()
     user.set_unusable_password()
-    # The new cursor makes connected phones pull, which tells them of the deletion.
+    # The new cursor makes connected phones pull and receive `account_deleted`.
     user.sync_cursor += 1
     user.save()
     announce_cursor_after_commit(user_id=user.id, cursor=user.sync_cursor)

@@ -42,14 +42,14 @@ def send_link_mail(email: str, purpose: Literal["sign_in", "confirmation"]) -> N
 
 @shared_task
 def erase_deleted_accounts() -> None:
-    """Enqueue one task per account, so that a failing one does not hold back the others."""
+    """Enqueue one task per account, so that a failing one does not block the others."""
     for user_id in User.objects.exclude(deleted_at=None).values_list("id", flat=True):
         erase_deleted_account.delay(user_id)
 
 
 @shared_task
 def erase_deleted_account(user_id: UUID) -> None:
-    # Files go first: if storage fails, the row remains and the next run tries again.
+    # Files are erased first: if storage fails, the row remains and the next run retries.
     erase_user_files(user_id=user_id)
     User.objects.filter(id=user_id).delete()
 

@@ -60,7 +60,7 @@ def _describe_validation_error(error: exceptions.ValidationError) -> dict[str, o
     for path, detail in details:
         if path:
             fields.setdefault(".".join(path), []).append(str(detail))
-    # The phone retries `future_time`, so the code applies only when waiting can fix everything.
+    # The phone retries `future_time`, so the code applies only when every error has it.
     is_future_time = all(detail.code == FUTURE_TIME_CODE for _, detail in details)
     _, first_detail = details[0]
     return build_error_body(

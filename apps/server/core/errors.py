@@ -2,7 +2,7 @@ from rest_framework.exceptions import APIException
 
 
 class ApiError(APIException):
-    """A refusal with a stable `default_code` and a `default_detail` that users can read."""
+    """An error with a stable `default_code` and a `default_detail` that users can read."""
 
     status_code = 400
     # The request field, in its JSON spelling, that the message also belongs to.

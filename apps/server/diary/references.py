@@ -10,7 +10,7 @@ from diary.record_types import BABIES, FAVORITES, MILK_BATCHES, RecordType
 from diary.triggers import resolve_food_tags
 from photos.services import get_photos
 
-# Another phone may have deleted these parents, which is no reason to refuse an entry.
+# Another phone may have deleted these parents, so a dangling id is stored as null.
 OPTIONAL_PARENT_TYPE_BY_FIELD = {"batch_id": MILK_BATCHES, "favorite_id": FAVORITES}
 
 
@@ -21,7 +21,7 @@ def is_deleted(*, user: User, record_type: RecordType, record_id: UUID) -> bool:
 
 
 def resolve_references(*, user: User, values: dict[str, Any]) -> dict[str, Any]:
-    """Return `values` without dangling references. Raise when the baby is missing."""
+    """Return `values` without dangling references. Raise when `baby_id` is dangling."""
     resolved_values = dict(values)
     if "baby_id" in values:
         _check_baby_exists(user, values["baby_id"])

@@ -15,7 +15,7 @@ def get_sync_page(*, user: User, cursor: int) -> dict[str, Any]:
     changes meanwhile moves to a later version, where a later page finds it.
     """
     if cursor > user.sync_cursor:
-        # The database was restored from a backup, so the phone's cursor means nothing here.
+        # The database was restored from a backup, so the phone's `cursor` is invalid.
         cursor = 0
     end_cursor = min(cursor + PAGE_VERSION_COUNT, user.sync_cursor)
     version_range = {"version__gt": cursor, "version__lte": end_cursor}

@@ -74,7 +74,7 @@ def save_record(*, user: User, record_type: RecordType, values: dict[str, Any]) 
 def delete_record(
     *, user: User, record_type: RecordType, record_id: UUID, merged_into_id: UUID | None = None
 ) -> None:
-    """Replace the record with a tombstone. An unknown id gets one too, to stop a delayed save."""
+    """Replace the record with a tombstone. An unknown id gets one too, to reject a delayed save."""
     with lock_diary(user) as owner:
         if is_deleted(user=owner, record_type=record_type, record_id=record_id):
             return

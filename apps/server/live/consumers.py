@@ -28,8 +28,7 @@ class CursorConsumer(AsyncWebsocketConsumer):
     async def disconnect(self, code: int) -> None:
         self.timeout_task.cancel()
         if self.session is not None:
-            group_name = get_group_name(self.session.user_id)
-            await self.channel_layer.group_discard(group_name, self.channel_name)
+            await self._leave_group(self.session)
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         if self.session is not None:
@@ -49,13 +48,15 @@ class CursorConsumer(AsyncWebsocketConsumer):
         await self.send(json.dumps({"cursor": user.sync_cursor}))
 
     async def forward_cursor(self, event: dict[str, Any]) -> None:
-        # A revoked phone gets this one last cursor, so that it pulls and learns why from the 401.
+        # A revoked session also gets this cursor, so that its pull returns the 401's error code.
         await self.send(json.dumps({"cursor": event["cursor"]}))
         assert self.session is not None
         if not await database_sync_to_async(Session.objects.filter(id=self.session.id).exists)():
-            group_name = get_group_name(self.session.user_id)
-            await self.channel_layer.group_discard(group_name, self.channel_name)
+            await self._leave_group(self.session)
             await self.close(UNAUTHENTICATED_CLOSE_CODE)
+
+    async def _leave_group(self, session: Session) -> None:
+        await self.channel_layer.group_discard(get_group_name(session.user_id), self.channel_name)
 
     async def _close_after_timeout(self) -> None:
         await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)

@@ -21,7 +21,7 @@ class PhotoTooLargeError(TooLargeError):
     field_name = "file"
 
 
-def convert_to_clean_jpeg(file: IO[bytes]) -> bytes:
+def convert_to_sanitized_jpeg(file: IO[bytes]) -> bytes:
     """Return the image as an upright JPEG of bounded size, with no metadata."""
     try:
         with Image.open(file, formats=["JPEG", "PNG"]) as original:

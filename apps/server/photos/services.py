@@ -9,7 +9,7 @@ from accounts.locks import lock_user
 from accounts.models import User
 from core.limits import PHOTO_MAX_BYTES
 from core.tasks import enqueue_after_commit
-from photos.images import PhotoTooLargeError, convert_to_clean_jpeg
+from photos.images import PhotoTooLargeError, convert_to_sanitized_jpeg
 from photos.models import Photo
 from photos.tasks import erase_deleted_photos
 
@@ -22,7 +22,7 @@ def save_photo(*, user: User, photo_id: UUID, file: UploadedFile) -> None:
     """Store the photo, unless an earlier attempt with the same `photo_id` already did."""
     if (file.size or 0) > PHOTO_MAX_BYTES:
         raise PhotoTooLargeError
-    content = ContentFile(convert_to_clean_jpeg(file), name="photo.jpg")
+    content = ContentFile(convert_to_sanitized_jpeg(file), name="photo.jpg")
     with transaction.atomic():
         lock_user(user)
         if not get_photos(user).filter(client_id=photo_id).exists():

@@ -12,7 +12,7 @@ def get_user_directory(user_id: UUID) -> str:
 
 
 def generate_file_name(photo: "Photo", uploaded_name: str) -> str:
-    """Return a new name for each upload, so that a pending erasure cannot hit a later one."""
+    """Return a new name for each upload, so that a pending erasure cannot delete a later one."""
     return f"{get_user_directory(photo.user_id)}/{uuid4()}.jpg"
 
 

@@ -3,7 +3,7 @@ from django.db import models
 
 
 class SeedManifest(models.Model):
-    """What the seed last wrote for an account. A record at another version was edited since."""
+    """The record versions that the seed last wrote. A record at another version was edited."""
 
     user = models.OneToOneField(settings.AUTH_USER_MODEL, on_delete=models.CASCADE)
     version_by_record_id = models.JSONField(default=dict)

@@ -14,7 +14,7 @@ from devserver.paths import REPOSITORY_DIRECTORY
 
 SECRET_KEY = "development-only-key-that-protects-nothing"
 ALLOWED_HOSTS = ["*"]
-# The sample diaries have breakfast in the developer's morning.
+# The seed generates entry times in this time zone.
 TIME_ZONE = get_localzone_name() or "UTC"
 PUBLIC_URL = env.str("PUBLIC_URL", default="http://localhost:8000").rstrip("/")
 

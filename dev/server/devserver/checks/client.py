@@ -10,7 +10,7 @@ REQUEST_TIMEOUT_SECONDS = 30
 
 
 def create_client(base_url: str, token: str | None = None) -> httpx.Client:
-    """Return a client that stands in for the TLS proxy and raises on any status but 2xx."""
+    """Return a client that sends the TLS proxy's header and raises on any status but 2xx."""
     headers = {"X-Forwarded-Proto": "https"}
     if token is not None:
         headers["Authorization"] = f"Bearer {token}"

@@ -1,4 +1,4 @@
-"""Steers generated requests past the rules that OpenAPI cannot state, so that they reach a save."""
+"""Rewrites generated PUT requests to pass the validation rules that OpenAPI cannot express."""
 
 import os
 import re
@@ -15,7 +15,7 @@ def map_case(
     context: schemathesis.HookContext, case: schemathesis.Case[Any]
 ) -> schemathesis.Case[Any]:
     body = case.body
-    # Requests to POST stay as generated, so that those rules are exercised too.
+    # POST requests stay as generated, so that those rules are exercised too.
     if case.method != "PUT" or not isinstance(body, dict):
         return case
     if UUID_PATTERN.fullmatch(str(body.get("id"))):

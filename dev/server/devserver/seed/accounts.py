@@ -8,8 +8,8 @@ from django.utils import timezone
 
 from accounts.models import TRIAL_LENGTH, User
 from devserver.seed.builder import DiaryBuilder
-from devserver.seed.demo_diary import build_demo_diary
-from devserver.seed.plan_diaries import build_expired_diary, build_pro_diary
+from devserver.seed.demo_diary import fill_demo_diary
+from devserver.seed.plan_diaries import fill_expired_diary, fill_pro_diary
 from devserver.seed.storage import store_diary
 
 PASSWORD = "milktrail-demo"
@@ -21,8 +21,8 @@ RANDOM_SEED = 19
 class SampleAccount:
     email: str
     fill_diary: Callable[[DiaryBuilder], None]
-    trial_time_left: timedelta
-    pro_time_left: timedelta | None = None
+    trial_time_remaining: timedelta
+    pro_time_remaining: timedelta | None = None
 
     def build_diary(self, now: datetime) -> DiaryBuilder:
         diary = DiaryBuilder(email=self.email, now=now, random_seed=RANDOM_SEED)
@@ -31,9 +31,9 @@ class SampleAccount:
 
 
 SAMPLE_ACCOUNTS = [
-    SampleAccount("demo@example.com", build_demo_diary, timedelta(days=10, hours=20)),
-    SampleAccount("expired@example.com", build_expired_diary, timedelta(days=-7)),
-    SampleAccount("pro@example.com", build_pro_diary, timedelta(days=-14), timedelta(days=25)),
+    SampleAccount("demo@example.com", fill_demo_diary, timedelta(days=10, hours=20)),
+    SampleAccount("expired@example.com", fill_expired_diary, timedelta(days=-7)),
+    SampleAccount("pro@example.com", fill_pro_diary, timedelta(days=-14), timedelta(days=25)),
 ]
 
 
@@ -42,12 +42,14 @@ def seed_accounts() -> None:
     """Create the sample accounts, or move their plan dates and sample records up to now."""
     now = timezone.now()
     for account in SAMPLE_ACCOUNTS:
-        created_at = now + account.trial_time_left - TRIAL_LENGTH
+        created_at = now + account.trial_time_remaining - TRIAL_LENGTH
         values = {
             "created_at": created_at,
             "disclaimer_accepted_at": created_at,
-            "trial_ends_at": now + account.trial_time_left,
-            "pro_expires_at": now + account.pro_time_left if account.pro_time_left else None,
+            "trial_ends_at": now + account.trial_time_remaining,
+            "pro_expires_at": now + account.pro_time_remaining
+            if account.pro_time_remaining
+            else None,
             "is_email_confirmed": True,
             "password": make_password(PASSWORD),
         }

@@ -40,7 +40,7 @@ class DiaryBuilder:
         return record_id
 
     def add_entry(self, record_type: RecordType, entry_time: datetime, **values: Any) -> UUID:
-        """Add a record that is dated at `entry_time`, unless that time is still to come."""
+        """Add a record that is dated at `entry_time`, unless `entry_time` is after `now`."""
         record_id = self._generate_id(record_type.collection)
         if timezone.localdate(entry_time) == self.get_date(0):
             # A run early tomorrow deletes this entry, and a deleted id cannot be used again.

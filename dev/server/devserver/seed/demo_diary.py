@@ -26,7 +26,7 @@ BOTTLE_DAYS_AGO_BY_PUMP_DAYS_AGO = {
 }
 
 
-def build_demo_diary(diary: DiaryBuilder) -> None:
+def fill_demo_diary(diary: DiaryBuilder) -> None:
     baby_id = records.add_baby(diary, "Nora", age_days=194, mode="both")
     keywords = "oatmeal, porridge, granola, muesli"
     records.add_trigger(diary, "Oats", keywords, "sprout", "teal", days_ago=21)

@@ -14,12 +14,12 @@ class Dish(NamedTuple):
     foods: list[Food]
 
 
-def define_dish(name: str, tags: str = "", brand: str = "") -> Dish:
+def build_single_food_dish(name: str, tags: str = "", brand: str = "") -> Dish:
     return Dish(name, [Food(name, tags, brand)])
 
 
 OAT_PORRIDGE = Dish("Oat porridge", [Food("Oat porridge", "oats", "Quaker"), Food("Blueberries")])
-LATTE = define_dish("Latte", "dairy")
+LATTE = build_single_food_dish("Latte", "dairy")
 TOFU_STIR_FRY = Dish(
     "Tofu stir-fry", [Food("Tofu", "soy", "Nasoya"), Food("Broccoli"), Food("Jasmine rice")]
 )
@@ -41,19 +41,19 @@ BREAKFASTS = [
 ]
 LUNCHES = [
     CHICKEN_SALAD,
-    define_dish("Lentil soup", brand="Amy's"),
+    build_single_food_dish("Lentil soup", brand="Amy's"),
     Dish("Turkey sandwich", [Food("Whole wheat bread", "gluten", "Dave's"), Food("Turkey")]),
     Dish("Falafel bowl", [Food("Chickpeas"), Food("Hummus", "sesame", "Sabra"), Food("Cucumber")]),
     Dish("Quinoa bowl", [Food("Quinoa"), Food("Roasted sweet potato"), Food("Spinach")]),
     Dish("Rice and beans", [Food("Brown rice"), Food("Black beans", brand="Goya")]),
 ]
 SNACKS = [
-    define_dish("Cold brew coffee", brand="Stumptown"),
-    define_dish("Almonds", "tree nuts", "Blue Diamond"),
-    define_dish("Banana"),
-    define_dish("Rice cakes", brand="Lundberg"),
-    define_dish("Clementines"),
-    define_dish("Green tea"),
+    build_single_food_dish("Cold brew coffee", brand="Stumptown"),
+    build_single_food_dish("Almonds", "tree nuts", "Blue Diamond"),
+    build_single_food_dish("Banana"),
+    build_single_food_dish("Rice cakes", brand="Lundberg"),
+    build_single_food_dish("Clementines"),
+    build_single_food_dish("Green tea"),
 ]
 DINNERS = [
     TOFU_STIR_FRY,
@@ -72,7 +72,7 @@ DAIRY_DISHES_BY_HOUR = {
         Dish("Yogurt and berries", [Food("Greek yogurt", "dairy", "Fage"), Food("Raspberries")]),
     ],
     12.25: [
-        define_dish("Mac and cheese", "dairy,gluten", "Annie's"),
+        build_single_food_dish("Mac and cheese", "dairy,gluten", "Annie's"),
         Dish("Caprese salad", [Food("Mozzarella", "dairy", "Galbani"), Food("Tomatoes")]),
         Dish("Baked potato", [Food("Potato"), Food("Cheddar", "dairy", "Tillamook")]),
     ],

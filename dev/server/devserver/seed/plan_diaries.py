@@ -8,7 +8,7 @@ PRO_DAY_COUNT = 28
 DAIRY_INTERVAL_DAYS = 3
 
 
-def build_expired_diary(diary: DiaryBuilder) -> None:
+def fill_expired_diary(diary: DiaryBuilder) -> None:
     baby_id = records.add_baby(diary, "Theo", age_days=75, mode="nursing")
     records.add_trigger(diary, "Oats", "oatmeal, porridge, granola", "sprout", "teal", days_ago=19)
     records.add_trigger(diary, "Coffee", "espresso, cold brew", "coffee", "amber", days_ago=17)
@@ -26,7 +26,7 @@ def build_expired_diary(diary: DiaryBuilder) -> None:
     records.add_badges(diary, day_count=EXPIRED_DAY_COUNT)
 
 
-def build_pro_diary(diary: DiaryBuilder) -> None:
+def fill_pro_diary(diary: DiaryBuilder) -> None:
     """Only the first twin reacts to dairy; the second has an ongoing factor."""
     twin_ids = [
         records.add_baby(diary, name, age_days=118, mode="both")
