@@ -32,7 +32,7 @@ function exportBundles(): void {
   );
 }
 
-function findBundleProblems(platform: Platform): string[] {
+function findBundleErrors(platform: Platform): string[] {
   const metadataPath = path.join(OUTPUT_DIRECTORY, 'metadata.json');
   const { fileMetadata }: ExportMetadata = JSON.parse(readFileSync(metadataPath, 'utf8'));
   const bundlePath = path.join(OUTPUT_DIRECTORY, fileMetadata[platform].bundle);
@@ -40,15 +40,15 @@ function findBundleProblems(platform: Platform): string[] {
   const sizeMb = statSync(bundlePath).size / 1e6;
   console.log(`${platform}: ${sizeMb.toFixed(2)} MB of Hermes bytecode, ${sources.length} modules`);
 
-  const problems = sources
+  const errors = sources
     .filter((source) => DEV_SOURCE_PATTERN.test(source))
     .map((source) => `contains ${source}`);
-  if (!sources.includes(ENTRY_POINT_PATH)) problems.push(`does not list ${ENTRY_POINT_PATH}`);
-  if (sizeMb >= MAX_BUNDLE_SIZE_MB) problems.push(`is not under ${MAX_BUNDLE_SIZE_MB} MB`);
-  return problems.map((problem) => `The ${platform} bundle ${problem}`);
+  if (!sources.includes(ENTRY_POINT_PATH)) errors.push(`does not list ${ENTRY_POINT_PATH}`);
+  if (sizeMb >= MAX_BUNDLE_SIZE_MB) errors.push(`is not under ${MAX_BUNDLE_SIZE_MB} MB`);
+  return errors.map((error) => `The ${platform} bundle ${error}`);
 }
 
 exportBundles();
-const problems = PLATFORMS.flatMap(findBundleProblems);
-problems.forEach((problem) => console.error(problem));
-process.exitCode = problems.length > 0 ? 1 : 0;
+const errors = PLATFORMS.flatMap(findBundleErrors);
+errors.forEach((error) => console.error(error));
+process.exitCode = errors.length > 0 ? 1 : 0;

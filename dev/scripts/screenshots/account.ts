@@ -10,9 +10,9 @@ import {
 } from '../../../e2e/harness/accountSteps';
 import { createAccount, createEmail, readLinkCode } from '../../../e2e/harness/fixtures';
 import { expect, scene } from '../../../e2e/harness/screenshots';
+import { ALL_SIZES } from '../sceneHelpers';
 
 const LONG_NAME = 'Maximiliana-Josephine Featherstonehaugh';
-const ALL_SIZES = { variants: ['small', 'large-text'] };
 
 async function waitForText(page: Page, text: string | RegExp): Promise<void> {
   await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible({
@@ -20,7 +20,7 @@ async function waitForText(page: Page, text: string | RegExp): Promise<void> {
   });
 }
 
-function refuseRequests(page: Page, path: string, body: object) {
+function stubErrorResponse(page: Page, path: string, body: object) {
   const headers = { 'Access-Control-Allow-Origin': '*' };
   return page.route(`**${path}`, (route) =>
     route.request().method() === 'POST'
@@ -101,7 +101,7 @@ scene('sign-in link', async ({ page, phone, capture }) => {
   await waitForText(page, 'Check your email');
   await capture('link-sent', ALL_SIZES);
   for (const reason of ['expired', 'used', 'invalid']) {
-    await refuseRequests(page, '/auth/verify', { code: `link_${reason}` });
+    await stubErrorResponse(page, '/auth/verify', { code: `link_${reason}` });
     await page.goto('/auth/verify?code=abc');
     await waitForText(page, 'Get a new link');
     await capture(`link-${reason}`);
@@ -202,7 +202,7 @@ scene('sync status', async ({ page, phone, capture }) => {
 
   await account.request('DELETE', `/meals/${meal.id}`);
   const fields = { startedAt: ['Enter a valid time.'] };
-  await refuseRequests(page, '/symptoms', { code: 'invalid', fields });
+  await stubErrorResponse(page, '/symptoms', { code: 'invalid', fields });
   await phone.goOnline();
   await page.goto('/');
   await waitForText(page, '2 entries couldn’t sync');

@@ -17,8 +17,7 @@ import {
 } from '@/testing/signalFactories';
 
 import { expect, scene } from '../../../e2e/harness/screenshots';
-
-const ALL_SIZES = { variants: ['small', 'large-text'] };
+import { ALL_SIZES, pressButton } from '../sceneHelpers';
 
 const twin = buildBaby({
   id: buildId(),
@@ -55,7 +54,6 @@ function buildInventory() {
   };
 }
 
-const pressButton = (page, name) => page.getByRole('button', { name }).click();
 const pressRadio = (page, name) => page.getByRole('radio', { name }).click();
 
 scene('nursing editor', async ({ page, phone, capture }) => {

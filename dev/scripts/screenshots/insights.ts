@@ -18,8 +18,9 @@ import {
 } from '@/testing/signalFactories';
 
 import { expect, scene } from '../../../e2e/harness/screenshots';
+import { ALL_SIZES } from '../sceneHelpers';
 
-const LAYOUT_OPTIONS = { variants: ['small' as const, 'large-text' as const], isFullLength: true };
+const LAYOUT_OPTIONS = { ...ALL_SIZES, isFullLength: true };
 const SYMPTOM_TYPES = ['fussiness', 'mucus_in_stool', 'fussiness', 'rash', 'gas'];
 const LONG_TRIGGER = buildTrigger({ name: 'Onion, garlic and other allium' });
 
@@ -68,7 +69,7 @@ function buildEvidenceRecords(): object {
   };
 }
 
-async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+async function pressFirstButton(page: Page, name: string | RegExp): Promise<void> {
   await page.getByRole('button', { name }).first().click();
 }
 
@@ -77,12 +78,12 @@ scene('insights and its reports', async ({ page, phone, capture }) => {
   await expect(page.getByText('See the report')).toBeVisible();
   await capture('insights', LAYOUT_OPTIONS);
 
-  await pressButton(page, /^Dairy/);
+  await pressFirstButton(page, /^Dairy/);
   await capture('insights-report-clear-pattern', LAYOUT_OPTIONS);
-  await pressButton(page, /^How this is calculated/);
+  await pressFirstButton(page, /^How this is calculated/);
   await capture('insights-method', LAYOUT_OPTIONS);
-  await pressButton(page, 'Back');
-  await pressButton(page, /^See all/);
+  await pressFirstButton(page, 'Back');
+  await pressFirstButton(page, /^See all/);
   await capture('insights-episodes');
 });
 
@@ -95,14 +96,14 @@ scene('reports with other evidence', async ({ page, phone, capture }) => {
     ['no-baseline', /Can’t compare yet/],
     ['insufficient', /Not enough data/],
   ] as const) {
-    await pressButton(page, rowName);
+    await pressFirstButton(page, rowName);
     await capture(`insights-report-${name}`, { isFullLength: true });
-    await pressButton(page, 'Back');
+    await pressFirstButton(page, 'Back');
   }
 
   await page.getByRole('radio', { name: 'Rash' }).click();
   await capture('insights-filtered');
-  await pressButton(page, /^Onion/);
+  await pressFirstButton(page, /^Onion/);
   await capture('insights-report-filtered', { variants: ['small'] });
 });
 
@@ -157,7 +158,7 @@ for (const [name, records] of Object.entries({
 })) {
   scene(`exposure chain, ${name}`, async ({ page, phone, capture }) => {
     await phone.openApp({ route: `/report?triggerId=${SOY_ID}`, records });
-    await pressButton(page, /(h|min) after/);
+    await pressFirstButton(page, /(h|min) after/);
     await expect(page.getByText('Why it’s linked')).toBeVisible();
     await capture(`insights-chain-${name}`, LAYOUT_OPTIONS);
   });

@@ -9,6 +9,7 @@ import {
 } from '@/testing/factories';
 
 import { expect, scene } from '../../../e2e/harness/screenshots';
+import { ALL_SIZES } from '../sceneHelpers';
 
 const { dairy, gluten, sesame, soy, tree_nuts: treeNuts } = BUILT_IN_TRIGGER_BY_CODE;
 const LONG_NAME = 'Grandma’s slow-roasted vegetable lasagna with walnut pesto and ricotta';
@@ -56,7 +57,7 @@ scene('new meal', async ({ page, phone, capture }) => {
 
   await page.getByLabel('Food name').fill('Cheese ravioli');
   await expect(page.getByText('Tagged from “cheese” and “ravioli”')).toBeVisible();
-  await capture('meal-tagged', { variants: ['small', 'large-text'], isFullLength: true });
+  await capture('meal-tagged', { ...ALL_SIZES, isFullLength: true });
 
   await page.getByRole('button', { name: 'Save as favorite' }).click();
   await expect(page.getByText('Added to favorites')).toBeVisible();
@@ -97,7 +98,7 @@ scene('favorites row', async ({ page, phone, capture }) => {
 scene('favorites', async ({ page, phone, capture }) => {
   await phone.openApp({ route: '/favorites', records });
   await expect(page.getByRole('button', { name: /^Latte/ })).toBeVisible();
-  await capture('favorites-list', { variants: ['small', 'large-text'] });
+  await capture('favorites-list', ALL_SIZES);
 
   await page.getByRole('button', { name: /^Latte/ }).click();
   await expect(page.getByLabel('Favorite name')).toBeVisible();

@@ -1,6 +1,7 @@
 import { buildTriggers } from '@/testing/triggerFactories';
 
 import { expect, scene } from '../../../e2e/harness/screenshots';
+import { ALL_SIZES } from '../sceneHelpers';
 
 scene('trial', async ({ page, phone, capture }) => {
   await phone.openApp({ now: '2027-01-24T18:00:00Z' });
@@ -10,7 +11,7 @@ scene('trial', async ({ page, phone, capture }) => {
 
   await banner.click();
   await expect(page.getByRole('button', { name: /^Get Pro/ })).toBeVisible();
-  await capture('subscription-trial', { variants: ['small', 'large-text'] });
+  await capture('subscription-trial', ALL_SIZES);
 });
 
 scene('purchase', async ({ page, phone, capture }) => {
@@ -30,13 +31,13 @@ scene('purchase', async ({ page, phone, capture }) => {
   await capture('subscription-refused', { variants: ['small'] });
 
   await phone.updateSettings({ billingOutcome: 'success' });
-  const heldRoutes = [];
-  await page.route('**/subscription/verify', (route) => heldRoutes.push(route), { times: 1 });
+  const pendingRoutes = [];
+  await page.route('**/subscription/verify', (route) => pendingRoutes.push(route), { times: 1 });
   await page.getByRole('button', { name: /^Get Pro/ }).click();
   await expect(page.getByText('Confirming your purchase…')).toBeVisible();
   await capture('subscription-verifying');
 
-  await heldRoutes[0].abort('timedout');
+  await pendingRoutes[0].abort('timedout');
   await expect(page.getByText('Your purchase isn’t confirmed yet')).toBeVisible();
   await capture('subscription-unverified');
 
@@ -50,7 +51,7 @@ scene('upgrade sheet', async ({ page, phone, capture }) => {
   await phone.openApp({ route: '/triggers', plan: 'free', records });
   await page.getByRole('button', { name: 'New trigger' }).click();
   await expect(page.getByRole('button', { name: /^Get Pro/ })).toBeVisible();
-  await capture('subscription-upgrade-sheet', { variants: ['small', 'large-text'] });
+  await capture('subscription-upgrade-sheet', ALL_SIZES);
 
   await page.getByRole('button', { name: /^Get Pro/ }).click();
   await expect(page.getByText('Welcome to Pro')).toBeVisible();

@@ -1,10 +1,11 @@
 import { expect, scene } from '../../../e2e/harness/screenshots';
+import { ALL_SIZES } from '../sceneHelpers';
 
 scene('symptom editor', async ({ page, phone, capture }) => {
   await phone.openApp({ route: '/symptom' });
   await page.getByRole('radio', { name: 'Fussiness' }).click();
   await page.getByRole('radio', { name: '4, Strong' }).click();
-  await capture('symptom-editor', { variants: ['small', 'large-text'] });
+  await capture('symptom-editor', ALL_SIZES);
 
   await page.getByRole('button', { name: 'Close' }).click();
   await expect(page.getByText('Discard your changes?')).toBeVisible();

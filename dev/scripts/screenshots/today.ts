@@ -1,4 +1,5 @@
 import { expect, scene } from '../../../e2e/harness/screenshots';
+import { ALL_SIZES } from '../sceneHelpers';
 
 scene('Today, first use', async ({ page, phone, capture }) => {
   await phone.openApp();
@@ -13,7 +14,7 @@ scene('Today, first use', async ({ page, phone, capture }) => {
 scene('Today, filled', async ({ page, phone, capture }) => {
   await phone.openApp({ account: 'demo' });
   await expect(page.getByText('Timeline')).toBeVisible();
-  await capture('today', { variants: ['small', 'large-text'] });
+  await capture('today', ALL_SIZES);
 
   await page.getByRole('button', { name: 'Show yesterday' }).click();
   await capture('today-yesterday', { isFullLength: true });
@@ -22,7 +23,7 @@ scene('Today, filled', async ({ page, phone, capture }) => {
 scene('Today, twins', async ({ page, phone, capture }) => {
   await phone.openApp({ account: 'pro' });
   await expect(page.getByText('Timeline')).toBeVisible();
-  await capture('today-twins', { variants: ['small', 'large-text'], isFullLength: true });
+  await capture('today-twins', { ...ALL_SIZES, isFullLength: true });
 
   await page.getByRole('button', { name: /Switch baby/ }).click();
   await expect(page.getByRole('heading', { name: 'Switch baby' })).toBeVisible();

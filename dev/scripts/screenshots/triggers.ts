@@ -3,13 +3,9 @@ import { buildMeal, buildTrigger } from '@/testing/factories';
 import { buildOatPorridgeRecords, buildTriggers } from '@/testing/triggerFactories';
 
 import { expect, scene } from '../../../e2e/harness/screenshots';
+import { ALL_SIZES, pressButton } from '../sceneHelpers';
 
-const ALL_SIZES = { variants: ['small', 'large-text'] };
 const LONG_NAME = 'Cruciferous vegetables, cooked';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
 
 /** Four active triggers and an archived one, of which Oats has a high signal. */
 function buildFilledRecords() {
