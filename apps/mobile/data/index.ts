@@ -1,4 +1,4 @@
-export { ApiError } from './api/ApiError';
+export { ApiError, hasErrorCode } from './api/ApiError';
 export type { Credentials } from './api/types';
 export { AppDataProvider, useAppData } from './AppDataProvider';
 export { createId } from './devicePlatform';

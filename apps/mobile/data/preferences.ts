@@ -1,11 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { VolumeUnit } from '@/domain/volume';
+
 import { PREFERENCES_KEY } from './storage/keys';
 import type { VersionedStorage } from './storage/VersionedStorage';
 
 export interface Preferences {
   theme: 'system' | 'light' | 'dark';
-  volumeUnit: 'ml' | 'oz';
+  volumeUnit: VolumeUnit;
   /** Can name a deleted baby, or a baby of the previous user. */
   selectedBabyId: string | null;
 }

@@ -1,4 +1,4 @@
-import type { Change, DeleteChange, SaveChange } from './changes';
+import { buildSaveChange, type Change, type DeleteChange } from './changes';
 import type { Diary } from './diary';
 import { recordDeletedBabyVolumes } from './milk';
 
@@ -24,11 +24,9 @@ export function buildBabyEntryDeletions(diary: Diary, babyId: string): DeleteCha
 export function buildBabyDeletionChanges(diary: Diary, babyId: string): Change[] {
   const bottles = diary.bottleFeeds.filter((bottle) => bottle.babyId === babyId);
   return [
-    ...recordDeletedBabyVolumes(diary, bottles).map((record): SaveChange => ({
-      type: 'save',
-      collection: 'milkBatches',
-      record,
-    })),
+    ...recordDeletedBabyVolumes(diary, bottles).map((record) =>
+      buildSaveChange('milkBatches', record),
+    ),
     ...buildBabyEntryDeletions(diary, babyId),
     { type: 'delete', collection: 'babies', id: babyId },
   ];

@@ -1,4 +1,4 @@
-import type { Change } from './changes';
+import { buildSaveChange, type Change } from './changes';
 import type { Diary } from './diary';
 import { containsTrigger, type KeywordSource } from './keywords';
 import { FOOD_TRIGGERS_MAX_COUNT, FOODS_MAX_COUNT } from './limits';
@@ -116,16 +116,8 @@ export function buildBackTagChanges(
 
   const { meals, solidFeeds, favorites } = diary;
   return [
-    ...tagRecords(meals).map((record): Change => ({ type: 'save', collection: 'meals', record })),
-    ...tagRecords(solidFeeds).map((record): Change => ({
-      type: 'save',
-      collection: 'solidFeeds',
-      record,
-    })),
-    ...tagRecords(favorites).map((record): Change => ({
-      type: 'save',
-      collection: 'favorites',
-      record,
-    })),
+    ...tagRecords(meals).map((record) => buildSaveChange('meals', record)),
+    ...tagRecords(solidFeeds).map((record) => buildSaveChange('solidFeeds', record)),
+    ...tagRecords(favorites).map((record) => buildSaveChange('favorites', record)),
   ];
 }

@@ -28,8 +28,23 @@ export function getStartOfDay(date: CalendarDate): Date {
   return new Date(Number(date.slice(0, 4)), Number(date.slice(5, 7)) - 1, Number(date.slice(8)));
 }
 
+export function addMs(timestamp: Timestamp, offsetMs: number): Timestamp {
+  return new Date(Date.parse(timestamp) + offsetMs).toISOString();
+}
+
+/** Whole minutes since the epoch, for comparisons that ignore seconds. */
+export function toMinuteIndex(timestamp: Timestamp): number {
+  return Math.floor(Date.parse(timestamp) / MS_PER_MINUTE);
+}
+
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
   return new Date(Date.parse(date) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
+}
+
+/** The `dayCount` days that end on the day of `now`. */
+export function getRecentRange(dayCount: number, now: Date): DateRange {
+  const endDate = toCalendarDate(now);
+  return { startDate: addDays(endDate, 1 - dayCount), endDate };
 }
 
 /** Negative when `endDate` is before `startDate`. */

@@ -14,3 +14,10 @@ export interface DeleteChange {
 
 /** One edit of the diary. A list of changes is saved together and undone together. */
 export type Change = SaveChange | DeleteChange;
+
+export function buildSaveChange<C extends Collection>(
+  collection: C,
+  record: RecordByCollection[C],
+): { [K in C]: { type: 'save'; collection: K; record: RecordByCollection[K] } }[C] {
+  return { type: 'save', collection, record };
+}

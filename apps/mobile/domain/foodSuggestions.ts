@@ -34,6 +34,11 @@ function toSearchText(text: string): string {
     .replace(/['’]/g, '')}`;
 }
 
+/** Each word of `query` with its leading space. */
+function splitSearchTerms(query: string): string[] {
+  return toSearchText(query).match(/ \S+/g) ?? [];
+}
+
 /** Newest month first, and cached by the identity of `entries`. */
 function splitByMonth(entries: readonly FoodEntry[]): (readonly FoodEntry[])[] {
   const cachedMonths = monthsByEntryList.get(entries);
@@ -102,8 +107,8 @@ export function suggestFoods(
   query: string,
   maxCount = DEFAULT_SUGGESTION_COUNT,
 ): FoodItem[] {
-  const terms = toSearchText(query).match(/ \S+/g);
-  if (terms === null) return [];
+  const terms = splitSearchTerms(query);
+  if (terms.length === 0) return [];
   const longestTerm = terms.reduce((left, right) => (right.length > left.length ? right : left));
 
   const foodBySearchText = new Map<string, FoodItem>();
@@ -140,11 +145,8 @@ export function suggestMeals(
   recentMeals: readonly Meal[],
   query: string,
 ): Pick<Meal, 'name' | 'foods'>[] {
-  const terms = toSearchText(query).match(/ \S+/g) ?? [];
-  const meals = recentMeals.filter(({ name }) => {
-    const searchText = toSearchText(name);
-    return terms.every((term) => searchText.includes(term));
-  });
+  const terms = splitSearchTerms(query);
+  const meals = recentMeals.filter(({ name }) => hasAllTerms(toSearchText(name), terms));
   const mealNames = new Set(meals.map(({ name }) => normalizeText(name)));
   const singleFoodMeals = suggestFoods(diary, 'meals', query)
     .filter(({ name }) => !mealNames.has(normalizeText(name)))

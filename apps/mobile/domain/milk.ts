@@ -1,6 +1,6 @@
-import { MS_PER_HOUR, MS_PER_MINUTE } from './calendar';
+import { addMs, MS_PER_HOUR, toMinuteIndex } from './calendar';
 import { type Diary, getRecordsInRange } from './diary';
-import type { BottleFeed, Meal, MilkBatch, Timestamp } from './records';
+import type { BottleFeed, Meal, MilkBatch, NursingFeed, Timestamp } from './records';
 import { buildTriggerIndex, collectTriggerIds, type Trigger } from './triggers';
 
 /** A meal is taken to be in the milk from 2 through 24 hours after it was eaten. */
@@ -102,6 +102,13 @@ export function getMealsInMilk(diary: Diary, expressedAt: Timestamp): Meal[] {
   return getRecordsInRange(diary, 'meals', start.toISOString(), exclusiveEnd.toISOString());
 }
 
+/** Every baby's nursing feeds that start 2 through 24 hours after `meal`, oldest first. */
+export function getNursingFeedsAfterMeal(diary: Diary, meal: Meal): NursingFeed[] {
+  const start = addMs(meal.eatenAt, MILK_TRANSFER_START_HOURS * MS_PER_HOUR);
+  const exclusiveEnd = addMs(meal.eatenAt, MILK_TRANSFER_END_HOURS * MS_PER_HOUR + 1);
+  return getRecordsInRange(diary, 'nursingFeeds', start, exclusiveEnd);
+}
+
 /** The triggers in milk expressed at `expressedAt`, built-in ones first. */
 export function getBatchDiet(diary: Diary, expressedAt: Timestamp): BatchDiet {
   const meals = getMealsInMilk(diary, expressedAt);
@@ -115,7 +122,6 @@ export function getBatchDiet(diary: Diary, expressedAt: Timestamp): BatchDiet {
 
 /** Ignores seconds, which "Now" stores and the time picker neither shows nor sets. */
 function isInEarlierMinute(timestamp: Timestamp, reference: Timestamp): boolean {
-  const toMinuteIndex = (value: Timestamp): number => Math.floor(Date.parse(value) / MS_PER_MINUTE);
   return toMinuteIndex(timestamp) < toMinuteIndex(reference);
 }
 

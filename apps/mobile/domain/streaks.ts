@@ -1,5 +1,6 @@
 import { addDays, toCalendarDate, toTimestampRange } from './calendar';
 import { type Diary, getRecordsInRange } from './diary';
+import { ENTRY_COLLECTIONS } from './entries';
 import type { CalendarDate } from './records';
 
 /** Bounds the work after each save. It is twice the longest streak that earns a badge. */
@@ -22,10 +23,7 @@ export interface Streaks {
 }
 
 export function hasAnyEntry(diary: Diary): boolean {
-  return (
-    diary.otherFactors.length > 0 ||
-    TIMED_COLLECTIONS.some((collection) => diary[collection].length > 0)
-  );
+  return ENTRY_COLLECTIONS.some((collection) => diary[collection].length > 0);
 }
 
 function hasEntryOnDate(diary: Diary, date: CalendarDate): boolean {

@@ -1,4 +1,4 @@
-import type { Change, SaveChange } from './changes';
+import { buildSaveChange, type Change, type SaveChange } from './changes';
 import type { Diary } from './diary';
 import { KEYWORDS_MAX_COUNT } from './limits';
 import type { CustomTrigger, FoodItem } from './records';
@@ -29,21 +29,13 @@ function retagRecords<T extends { foods: FoodItem[] }>(
 /** A save for each meal, favorite and solids entry that has a tag in `replacements`. */
 export function buildRetagChanges(diary: Diary, replacements: TagReplacements): SaveChange[] {
   return [
-    ...retagRecords(diary.meals, replacements).map((record): SaveChange => ({
-      type: 'save',
-      collection: 'meals',
-      record,
-    })),
-    ...retagRecords(diary.favorites, replacements).map((record): SaveChange => ({
-      type: 'save',
-      collection: 'favorites',
-      record,
-    })),
-    ...retagRecords(diary.solidFeeds, replacements).map((record): SaveChange => ({
-      type: 'save',
-      collection: 'solidFeeds',
-      record,
-    })),
+    ...retagRecords(diary.meals, replacements).map((record) => buildSaveChange('meals', record)),
+    ...retagRecords(diary.favorites, replacements).map((record) =>
+      buildSaveChange('favorites', record),
+    ),
+    ...retagRecords(diary.solidFeeds, replacements).map((record) =>
+      buildSaveChange('solidFeeds', record),
+    ),
   ];
 }
 

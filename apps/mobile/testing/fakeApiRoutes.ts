@@ -1,5 +1,5 @@
 import { RESOURCE_PATHS } from '@/data/api/DiaryApi';
-import { MS_PER_DAY, MS_PER_MINUTE } from '@/domain/calendar';
+import { addMs, MS_PER_DAY, MS_PER_MINUTE } from '@/domain/calendar';
 import { FUTURE_TOLERANCE_MINUTES } from '@/domain/limits';
 import { getPlan } from '@/domain/plan';
 
@@ -7,10 +7,6 @@ import { buildId } from './factories';
 import { FakeRefusal } from './fakeApiDiary';
 
 const PRO_DURATION_MS = 30 * MS_PER_DAY;
-
-function addMs(timestamp, durationMs) {
-  return new Date(Date.parse(timestamp) + durationMs).toISOString();
-}
 
 function normalizeEmail(email) {
   return email.trim().toLowerCase();

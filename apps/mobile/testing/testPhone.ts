@@ -1,16 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { createAppData } from '@/data/createAppData';
+import { buildSaveChange } from '@/domain/changes';
 
 import { NOW } from './factories';
 import { createFakeApi, EMAIL, PASSWORD } from './fakeApi';
 import { createMemoryStorage, seedSignedInPhone } from './seedPhone';
 
-export function toSave(collection, record) {
-  return { type: 'save', collection, record };
-}
-
-export function toDeletion(collection, { id }) {
+export function buildDeleteChange(collection, { id }) {
   return { type: 'delete', collection, id };
 }
 
@@ -122,11 +119,11 @@ export class TestPhone {
   }
 
   saveRecord(collection, record) {
-    return this.applyChanges(toSave(collection, record));
+    return this.applyChanges(buildSaveChange(collection, record));
   }
 
   deleteRecord(collection, record) {
-    return this.applyChanges(toDeletion(collection, record));
+    return this.applyChanges(buildDeleteChange(collection, record));
   }
 
   async reconnect() {

@@ -52,6 +52,10 @@ export function toApiError({ response }: AxiosError): ApiError {
   return new ApiError({ code: 'too_large', message: 'That is too large to send.', status });
 }
 
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
 /** Whether the API itself rejected the token. */
 export function isUnauthorized({ code, status }: ApiError): boolean {
   return status === 401 && code !== 'unreachable';

@@ -1,9 +1,8 @@
 import type { AxiosInstance } from 'axios';
 
-import type { DeleteChange, SaveChange } from '@/domain/changes';
+import { buildSaveChange, type DeleteChange, type SaveChange } from '@/domain/changes';
 import type { Collection, DiaryRecord } from '@/domain/records';
 
-import { buildSaveChange } from '../store/records';
 import { buildUnreachableError } from './ApiError';
 import type { SyncPage } from './types';
 

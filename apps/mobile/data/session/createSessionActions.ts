@@ -1,6 +1,6 @@
 import type { Clock } from '@/services/types';
 
-import { ApiError } from '../api/ApiError';
+import { hasErrorCode } from '../api/ApiError';
 import type { Credentials, Session, SupportRequest } from '../api/types';
 import type { SessionManager } from './SessionManager';
 
@@ -101,8 +101,7 @@ export function createSessionActions(manager: SessionManager, clock: Clock): Ses
         // The deletion can end the session through another request's 401, which must not abort it.
         await manager.createAccountApi(user.getToken()).deleteAccount();
       } catch (error) {
-        const isAlreadyDeleted = error instanceof ApiError && error.code === 'account_deleted';
-        if (!isAlreadyDeleted) throw error;
+        if (!hasErrorCode(error, 'account_deleted')) throw error;
       }
       await manager.endSession(user, 'accountDeleted');
     },

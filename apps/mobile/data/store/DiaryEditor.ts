@@ -1,9 +1,9 @@
-import type { Change } from '@/domain/changes';
+import { buildSaveChange, type Change } from '@/domain/changes';
 import type { DiaryRecord } from '@/domain/records';
 
 import type { CancelTimer, DataPlatform } from '../platform';
 import type { DiaryStore } from './DiaryStore';
-import { buildSaveChange, getPhotoIds, getRecordId, getSavedRecord } from './records';
+import { getPhotoIds, getRecordId, getSavedRecord } from './records';
 import type { QueueItem, QueueUpdate } from './state';
 
 /** How long Undo is offered. */

@@ -1,6 +1,7 @@
+import { buildSaveChange } from '@/domain/changes';
 import { BABY_ID, buildDiary, buildMeal, buildNursingFeed } from '@/testing/factories';
 import { USER_ID } from '@/testing/fakeApi';
-import { startSyncedPhone, toSave } from '@/testing/testPhone';
+import { startSyncedPhone } from '@/testing/testPhone';
 
 const NAMESPACE = `milktrail/users/${USER_ID}/`;
 const MEALS_SHARD_KEY = `${NAMESPACE}records/meals/2027-01-1`;
@@ -32,7 +33,7 @@ describe('saving', () => {
 
     await phone.saveRecord('meals', meal);
 
-    const text = JSON.stringify({ version: 1, data: { change: toSave('meals', meal) } });
+    const text = JSON.stringify({ version: 1, data: { change: buildSaveChange('meals', meal) } });
     expect(multiSet.mock.calls).toEqual([[[[`${NAMESPACE}queue/${meal.id}`, text]]]]);
   });
 
@@ -140,7 +141,7 @@ it('quarantines an unreadable queue item and keeps the others', async () => {
   const { phone } = await startSyncedPhone();
   const [damagedMeal, meal] = [buildMeal(), buildMeal()];
   phone.isOffline = true;
-  await phone.applyChanges(toSave('meals', damagedMeal), toSave('meals', meal));
+  await phone.applyChanges(buildSaveChange('meals', damagedMeal), buildSaveChange('meals', meal));
   phone.storage.values.set(`${NAMESPACE}queue/${damagedMeal.id}`, '{');
 
   await phone.restart();

@@ -1,6 +1,6 @@
-import type { Change, SaveChange } from '@/domain/changes';
+import { buildSaveChange, type Change, type SaveChange } from '@/domain/changes';
 import { type Diary, findLowerBound, getSortKey } from '@/domain/diary';
-import type { Collection, DiaryRecord, RecordByCollection } from '@/domain/records';
+import type { Collection, DiaryRecord } from '@/domain/records';
 
 /** Each collection comes after those that its records reference. */
 export const COLLECTIONS: readonly Collection[] = [
@@ -16,13 +16,6 @@ export const COLLECTIONS: readonly Collection[] = [
   'otherFactors',
   'badges',
 ];
-
-export function buildSaveChange<C extends Collection>(
-  collection: C,
-  record: RecordByCollection[C],
-): { [K in C]: { type: 'save'; collection: K; record: RecordByCollection[K] } }[C] {
-  return { type: 'save', collection, record };
-}
 
 /** A save for each record of `lists`. */
 export function buildSaveChanges(lists: Diary): SaveChange[] {

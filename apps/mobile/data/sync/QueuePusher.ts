@@ -1,11 +1,11 @@
 import { buildBabyEntryDeletions } from '@/domain/babyChanges';
-import type { DeleteChange, SaveChange } from '@/domain/changes';
+import { buildSaveChange, type DeleteChange, type SaveChange } from '@/domain/changes';
 
 import { type ApiError, isRefusal } from '../api/ApiError';
 import type { DiaryApi } from '../api/DiaryApi';
 import type { PhotoUploader } from '../photos/PhotoUploader';
 import type { DiaryStore } from '../store/DiaryStore';
-import { buildSaveChange, getPhotoIds, getRecordId } from '../store/records';
+import { getPhotoIds, getRecordId } from '../store/records';
 import type { QueueItem, QueueUpdate, SyncFailure } from '../store/state';
 import { getPushRank, hasUnsentParent, isBlockedByCascade } from './dependencies';
 import { describePhotoRefusal, describeRefusal } from './failures';

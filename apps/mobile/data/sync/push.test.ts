@@ -1,4 +1,5 @@
 import { MS_PER_MINUTE } from '@/domain/calendar';
+import { buildSaveChange } from '@/domain/changes';
 import {
   buildBaby,
   buildBottleFeed,
@@ -10,7 +11,7 @@ import {
   buildTrigger,
   NOW,
 } from '@/testing/factories';
-import { flushPromises, startOtherPhone, startSyncedPhone, toSave } from '@/testing/testPhone';
+import { flushPromises, startOtherPhone, startSyncedPhone } from '@/testing/testPhone';
 
 import { getSyncState } from '../store/syncSummary';
 
@@ -70,7 +71,10 @@ describe('push', () => {
     const bottle = buildBottleFeed({ batchId: batch.id });
     api.failRequests('POST /milk-batches', { status: 400 });
 
-    await phone.applyChanges(toSave('bottleFeeds', bottle), toSave('milkBatches', batch));
+    await phone.applyChanges(
+      buildSaveChange('bottleFeeds', bottle),
+      buildSaveChange('milkBatches', batch),
+    );
 
     expect(api.getRequests('POST /bottle-feeds')).toEqual([]);
     expect(getSyncState(phone.queue.get(bottle.id)).status).toBe('pending');
@@ -84,12 +88,12 @@ describe('push', () => {
     const batch = buildMilkBatch();
     const photoId = await phone.app.photos.addPhoto('file:photo.jpg');
     await phone.applyChanges(
-      toSave('symptoms', buildSymptom({ babyId: baby.id, photoIds: [photoId] })),
-      toSave('bottleFeeds', buildBottleFeed({ babyId: baby.id, batchId: batch.id })),
-      toSave('milkBatches', batch),
-      toSave('meals', buildMeal({ triggerIds: [trigger.id] })),
-      toSave('triggers', trigger),
-      toSave('babies', baby),
+      buildSaveChange('symptoms', buildSymptom({ babyId: baby.id, photoIds: [photoId] })),
+      buildSaveChange('bottleFeeds', buildBottleFeed({ babyId: baby.id, batchId: batch.id })),
+      buildSaveChange('milkBatches', batch),
+      buildSaveChange('meals', buildMeal({ triggerIds: [trigger.id] })),
+      buildSaveChange('triggers', trigger),
+      buildSaveChange('babies', baby),
     );
     const expectedDiary = phone.diary;
     await phone.restart();

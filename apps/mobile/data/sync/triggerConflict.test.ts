@@ -1,8 +1,9 @@
 import { MS_PER_MINUTE } from '@/domain/calendar';
+import { buildSaveChange } from '@/domain/changes';
 import { buildTriggerDeletionChanges, buildTriggerMergeChanges } from '@/domain/triggerChanges';
 import { BUILT_IN_TRIGGER_BY_CODE } from '@/domain/triggers';
 import { buildMeal, buildTrigger } from '@/testing/factories';
-import { flushPromises, startOtherPhone, startSyncedPhone, toSave } from '@/testing/testPhone';
+import { flushPromises, startOtherPhone, startSyncedPhone } from '@/testing/testPhone';
 
 function listTags({ diary }) {
   return diary.meals.map((meal) => meal.foods[0].triggerIds);
@@ -10,8 +11,8 @@ function listTags({ diary }) {
 
 function saveTriggerWithMeal(phone, trigger) {
   return phone.applyChanges(
-    toSave('triggers', trigger),
-    toSave('meals', buildMeal({ triggerIds: [trigger.id] })),
+    buildSaveChange('triggers', trigger),
+    buildSaveChange('meals', buildMeal({ triggerIds: [trigger.id] })),
   );
 }
 
@@ -85,8 +86,8 @@ describe('a duplicate trigger name', () => {
     const [oats, rice] = [buildTrigger({ name: 'Oats' }), buildTrigger({ name: 'Rice' })];
     const { api, phone } = await startSyncedPhone({ triggers: [oats, rice] });
     await phone.applyChanges(
-      toSave('triggers', { ...oats, name: 'Rice' }),
-      toSave('triggers', { ...rice, name: 'Oats' }),
+      buildSaveChange('triggers', { ...oats, name: 'Rice' }),
+      buildSaveChange('triggers', { ...rice, name: 'Oats' }),
     );
 
     await phone.advanceTime(MS_PER_MINUTE);

@@ -1,3 +1,4 @@
+import { buildSaveChange } from '@/domain/changes';
 import { TRIGGER_NAME_MAX_LENGTH } from '@/domain/limits';
 import type { CustomTrigger } from '@/domain/records';
 import { buildTriggerMergeChanges } from '@/domain/triggerChanges';
@@ -5,7 +6,7 @@ import { buildTriggerIndex } from '@/domain/triggers';
 
 import type { DiaryApi } from '../api/DiaryApi';
 import type { DiaryStore } from '../store/DiaryStore';
-import { buildSaveChange, getRecordId } from '../store/records';
+import { getRecordId } from '../store/records';
 
 interface ConflictContext {
   api: DiaryApi;

@@ -1,7 +1,6 @@
-import { MS_PER_HOUR } from '../calendar';
-import { type Diary, getRecordsInRange } from '../diary';
+import type { Diary } from '../diary';
 import type { Entry } from '../entries';
-import { MILK_TRANSFER_END_HOURS, MILK_TRANSFER_START_HOURS } from '../milk';
+import { getNursingFeedsAfterMeal } from '../milk';
 import type { Meal, Symptom } from '../records';
 import type { Episode } from './types';
 
@@ -9,15 +8,9 @@ export type ChainEntry = Exclude<Entry, { collection: 'otherFactors' }>;
 
 /** The first logged feed in the transfer window of `meal` that precedes `symptom`, if any. */
 function listFirstNursingEntry(diary: Diary, meal: Meal, symptom: Symptom): ChainEntry[] {
-  const eatenAtMs = Date.parse(meal.eatenAt);
-  const start = new Date(eatenAtMs + MILK_TRANSFER_START_HOURS * MS_PER_HOUR);
-  const exclusiveEnd = new Date(eatenAtMs + MILK_TRANSFER_END_HOURS * MS_PER_HOUR + 1);
-  const feed = getRecordsInRange(
-    diary,
-    'nursingFeeds',
-    start.toISOString(),
-    exclusiveEnd.toISOString(),
-  ).find(({ babyId, startedAt }) => babyId === symptom.babyId && startedAt <= symptom.startedAt);
+  const feed = getNursingFeedsAfterMeal(diary, meal).find(
+    ({ babyId, startedAt }) => babyId === symptom.babyId && startedAt <= symptom.startedAt,
+  );
   return feed ? [{ collection: 'nursingFeeds', record: feed, occurredAt: feed.startedAt }] : [];
 }
 

@@ -1,8 +1,8 @@
-import { type DateRange, MS_PER_HOUR, toCalendarDate, toTimestampRange } from '../calendar';
+import { addMs, MS_PER_HOUR, toCalendarDate, toTimestampRange, type DateRange } from '../calendar';
 import { type Diary, getRecordsInRange } from '../diary';
 import { getFeedingMode } from '../feedingMode';
-import { getMealsInMilk, MILK_TRANSFER_END_HOURS, MILK_TRANSFER_START_HOURS } from '../milk';
-import type { Baby, BottleFeed, Meal, MilkBatch, SolidFeed, Timestamp } from '../records';
+import { getMealsInMilk, getNursingFeedsAfterMeal } from '../milk';
+import type { Baby, BottleFeed, Meal, MilkBatch, SolidFeed } from '../records';
 import { MILK_REACTION_WINDOW } from './lagIntervals';
 import type { UnreachedMealsReason } from './types';
 
@@ -22,19 +22,12 @@ export interface Intake {
   unknownSourceBottleCount: number;
 }
 
-function addMs(timestamp: Timestamp, offsetMs: number): Timestamp {
-  return new Date(Date.parse(timestamp) + offsetMs).toISOString();
-}
-
 function isMealNursed(diary: Diary, baby: Baby, meal: Meal): boolean {
   const date = toCalendarDate(meal.eatenAt);
   if (date < baby.birthDate) return false;
   if (getFeedingMode(baby, date) !== 'pumping') return true;
 
-  const start = addMs(meal.eatenAt, MILK_TRANSFER_START_HOURS * MS_PER_HOUR);
-  const exclusiveEnd = addMs(meal.eatenAt, MILK_TRANSFER_END_HOURS * MS_PER_HOUR + 1);
-  const feeds = getRecordsInRange(diary, 'nursingFeeds', start, exclusiveEnd);
-  return feeds.some((feed) => feed.babyId === baby.id);
+  return getNursingFeedsAfterMeal(diary, meal).some((feed) => feed.babyId === baby.id);
 }
 
 /** Leaves out the bottles of unknown source. */

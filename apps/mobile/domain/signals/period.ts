@@ -1,4 +1,4 @@
-import { addDays, type DateRange, getStartOfDay, toCalendarDate } from '../calendar';
+import { addDays, getRecentRange, getStartOfDay, type DateRange } from '../calendar';
 import type { Diary } from '../diary';
 import { isDateCovered } from '../otherFactors';
 
@@ -13,8 +13,7 @@ export interface AnalysisDay {
 }
 
 export function getAnalysisPeriod(now: Date): DateRange {
-  const today = toCalendarDate(now);
-  return { startDate: addDays(today, 1 - ANALYSIS_PERIOD_DAYS), endDate: today };
+  return getRecentRange(ANALYSIS_PERIOD_DAYS, now);
 }
 
 export function listAnalysisDays(diary: Diary, babyId: string, period: DateRange): AnalysisDay[] {

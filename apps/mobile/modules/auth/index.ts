@@ -1,3 +1,4 @@
+export { formatLinkSentMessage } from './authText';
 export { EmailField } from './components/EmailField';
 export { LinkVerificationScreen } from './components/LinkVerificationScreen';
 export { PasswordField } from './components/PasswordField';

@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { buildSaveChange } from '@/domain/changes';
 import { buildMeal, buildSymptom } from '@/testing/factories';
 import { pressByRole, renderApp } from '@/testing/renderApp';
-import { flushPromises, toSave } from '@/testing/testPhone';
+import { flushPromises } from '@/testing/testPhone';
 
 function applyChanges(app, changes) {
   return act(async () => {
@@ -64,7 +65,10 @@ describe('Settings', () => {
 
   it('counts the unsynced entries before sign-out', async () => {
     const app = await renderApp({ route: '/settings', isOffline: true });
-    await applyChanges(app, [toSave('meals', buildMeal()), toSave('meals', buildMeal())]);
+    await applyChanges(app, [
+      buildSaveChange('meals', buildMeal()),
+      buildSaveChange('meals', buildMeal()),
+    ]);
 
     await pressByRole('button', 'Sign out');
 
@@ -79,7 +83,7 @@ describe('Sync status', () => {
     const app = await renderApp({ route });
     const refusal = { status: 400, fields: { note: [REASON] } };
     const stopFailing = app.api.failRequests('POST /symptoms', refusal);
-    await applyChanges(app, [toSave('symptoms', buildSymptom())]);
+    await applyChanges(app, [buildSaveChange('symptoms', buildSymptom())]);
     stopFailing();
     return app;
   }
@@ -93,7 +97,7 @@ describe('Sync status', () => {
   it('counts the pending entries while offline', async () => {
     const app = await renderApp({ route: '/sync-status', isOffline: true });
 
-    await applyChanges(app, [toSave('meals', buildMeal())]);
+    await applyChanges(app, [buildSaveChange('meals', buildMeal())]);
 
     expect(screen.getByText('1 entry waiting to sync')).toBeOnTheScreen();
   });
@@ -136,7 +140,7 @@ describe('Sync status', () => {
     const meal = buildMeal();
     const app = await renderApp({ route: '/sync-status', records: { meals: [meal] } });
     await app.goOffline();
-    await applyChanges(app, [toSave('meals', { ...meal, name: 'Lasagna' })]);
+    await applyChanges(app, [buildSaveChange('meals', { ...meal, name: 'Lasagna' })]);
     app.api.diary.deleteRecord('meals', meal.id);
     await app.goOnline();
 

@@ -1,7 +1,7 @@
-import { ApiError, type SyncSummary } from '@/data';
+import { hasErrorCode, type SyncSummary } from '@/data';
 import type { MascotPose } from '@/shared/components/Mascot';
+import { formatEntryCount } from '@/shared/diary/entryText';
 import { formatActionError } from '@/shared/format/errors';
-import { formatCount } from '@/shared/format/quantities';
 
 interface SyncDescription {
   pose: MascotPose;
@@ -9,12 +9,8 @@ interface SyncDescription {
   message: string;
 }
 
-function formatEntryCount(count: number): string {
-  return formatCount(count, 'entry', 'entries');
-}
-
 function getErrorMessage(error: Error): string {
-  return error instanceof ApiError && error.code === 'unreachable'
+  return hasErrorCode(error, 'unreachable')
     ? 'Milktrail can’t be reached right now. Keep logging: everything is saved on this phone and syncs by itself.'
     : formatActionError(error);
 }

@@ -1,5 +1,6 @@
 import type { Entry } from '@/domain/entries';
 import { formatVolume, type VolumeUnit } from '@/domain/volume';
+import { formatFoodNames } from '@/shared/diary/entryText';
 import { getSymptomLabel, OTHER_FACTOR_LABELS } from '@/shared/diary/labels';
 
 export function getEntryTitle({ collection, record }: Entry, volumeUnit: VolumeUnit): string {
@@ -15,7 +16,7 @@ export function getEntryTitle({ collection, record }: Entry, volumeUnit: VolumeU
     case 'bottleFeeds':
       return `Bottle · ${formatVolume(record.volumeMl, volumeUnit)}`;
     case 'solidFeeds':
-      return record.foods.map((food) => food.name).join(', ');
+      return formatFoodNames(record.foods);
     case 'otherFactors':
       return OTHER_FACTOR_LABELS[record.type];
   }

@@ -6,6 +6,7 @@ import type { ColorName } from '@/shared/theme/palettes';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { SelectionMark } from './SelectionMark';
 
 const ROW_CLASS_NAME = 'min-h-14 flex-row items-center gap-3 py-3';
 
@@ -14,7 +15,7 @@ interface ListRowProps {
   titleColor?: ColorName;
   subtitle?: string;
   leading?: ReactNode;
-  /** Replaces the chevron of a row that can be pressed. */
+  /** Replaces the chevron or selection mark of a row that can be pressed. */
   trailing?: ReactNode;
   onPress?: () => void;
   role?: 'button' | 'radio' | 'checkbox';
@@ -34,6 +35,12 @@ export function ListRow({
   isSelected,
   children,
 }: ListRowProps): ReactNode {
+  const indicator =
+    role === 'button' ? (
+      <Icon glyph={ChevronRight} color="textMuted" size={18} />
+    ) : (
+      <SelectionMark shape={role} isSelected={isSelected ?? false} />
+    );
   const content = (
     <>
       {leading}
@@ -44,7 +51,7 @@ export function ListRow({
         {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
         {children}
       </View>
-      {trailing ?? (onPress && <Icon glyph={ChevronRight} color="textMuted" size={18} />)}
+      {trailing ?? (onPress && indicator)}
     </>
   );
   if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildBabyDeletionChanges } from '@/domain/babyChanges';
+import { buildSaveChange } from '@/domain/changes';
 import { buildTriggerMergeChanges } from '@/domain/triggerChanges';
 
 import {
@@ -10,7 +11,7 @@ import {
   buildSymptom,
   buildTrigger,
 } from '../factories';
-import { toDeletion, toSave } from '../testPhone';
+import { buildDeleteChange } from '../testPhone';
 import { VERSION_FIELDS } from './DiaryModel';
 
 const TRIGGER_NAMES = ['Oats', 'Rice', 'Beef'];
@@ -38,7 +39,7 @@ function pickEntry(diary, choice) {
 
 function saveVersion(collection, record, version) {
   const field = VERSION_FIELDS[collection];
-  return toSave(collection, {
+  return buildSaveChange(collection, {
     ...record,
     [field]: field === 'volumeMl' ? version : `Version ${version}`,
     [TIME_FIELDS[collection]]: pickItem(TIMES, version),
@@ -56,7 +57,7 @@ export const USER_ACTIONS = {
       knownTrigger ?? buildTrigger({ id: randomUUID(), name, createdAt: pickItem(TIMES, version) });
     const meal = buildMeal({ id: randomUUID(), triggerIds: [trigger.id] });
     return [
-      ...(knownTrigger ? [] : [toSave('triggers', trigger)]),
+      ...(knownTrigger ? [] : [buildSaveChange('triggers', trigger)]),
       saveVersion('meals', meal, version),
     ];
   },
@@ -84,7 +85,7 @@ export const USER_ACTIONS = {
 
   deleteEntry({ phone, choice }) {
     const entry = pickEntry(phone.diary, choice);
-    return entry ? [toDeletion(entry.collection, entry.record)] : [];
+    return entry ? [buildDeleteChange(entry.collection, entry.record)] : [];
   },
 
   mergeTriggers({ phone: { diary }, choice }) {

@@ -4,10 +4,10 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '@/data/api/ApiError';
 import { getRecordId } from '@/data/store/records';
 import { MS_PER_MINUTE } from '@/domain/calendar';
+import { buildSaveChange } from '@/domain/changes';
 
 import { buildBaby } from '../factories';
 import { PASSWORD } from '../fakeApi';
-import { toSave } from '../testPhone';
 import { USER_ACTIONS } from './actions';
 import { DiaryModel } from './DiaryModel';
 import { FaultyPhone } from './FaultyPhone';
@@ -43,7 +43,7 @@ class Simulation {
     const babies = ['Nora', 'Twin'].map((name, index) =>
       buildBaby({ id: randomUUID(), name, birthDate: `2025-01-0${index + 1}` }),
     );
-    await firstPhone.applyChanges(...babies.map((baby) => toSave('babies', baby)));
+    await firstPhone.applyChanges(...babies.map((baby) => buildSaveChange('babies', baby)));
     await firstPhone.waitUntilIdle();
     await secondPhone.start();
     await secondPhone.signIn(this.email);

@@ -5,7 +5,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactNode } from 'react';
 
 import { useAccount, useAppData } from '@/data';
-import { getPlan } from '@/domain/plan';
+import { usePlan } from '@/modules/subscription';
 import { Button } from '@/shared/components/Button';
 import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
 import { IconTile } from '@/shared/components/IconTile';
@@ -16,12 +16,11 @@ import { RowGroup } from '@/shared/components/RowGroup';
 import { StackPage } from '@/shared/components/StackPage';
 import { formatActionError } from '@/shared/format/errors';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
-import { useNow } from '@/shared/hooks/useNow';
 
 export function DeleteAccountScreen(): ReactNode {
   const { session } = useAppData();
   const account = useAccount();
-  const isPro = getPlan(account, useNow()) === 'pro';
+  const isPro = usePlan() === 'pro';
   const [isConfirming, setIsConfirming] = useState(false);
   const { run, isPending, error } = useAsyncAction(session.deleteAccount);
   // The request cannot be withdrawn, so "Keep my account" must not stay on screen during it.

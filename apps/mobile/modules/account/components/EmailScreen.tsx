@@ -4,8 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useAccount, useAppData } from '@/data';
-import { LINK_LIFETIME_MINUTES } from '@/domain/limits';
-import { EmailField, emailFormSchema, SubmitButton, useFormRequest } from '@/modules/auth';
+import {
+  EmailField,
+  emailFormSchema,
+  formatLinkSentMessage,
+  SubmitButton,
+  useFormRequest,
+} from '@/modules/auth';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { Notice } from '@/shared/components/Notice';
@@ -53,7 +58,7 @@ export function EmailScreen(): ReactNode {
           tone="green"
           glyph={MailCheck}
           title="Check your email"
-          message={`We sent a link to ${account.email}. Open it on this phone within ${LINK_LIFETIME_MINUTES} minutes.`}
+          message={formatLinkSentMessage(account.email)}
         />
       )}
     </StackPage>

@@ -7,7 +7,7 @@ import { ErrorNotice } from '@/shared/components/Notice';
 import { formatActionError } from '@/shared/format/errors';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
 
-import { getSignOutMessage } from '../signOutMessage';
+import { getSignOutMessage } from '../authText';
 
 interface AccountSwitchPromptProps {
   email: string;

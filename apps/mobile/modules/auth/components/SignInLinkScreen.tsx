@@ -5,7 +5,6 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useAppData } from '@/data';
-import { LINK_LIFETIME_MINUTES } from '@/domain/limits';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -13,6 +12,7 @@ import { Notice } from '@/shared/components/Notice';
 import { PageHeading } from '@/shared/components/PageHeading';
 import { StackPage } from '@/shared/components/StackPage';
 
+import { formatLinkSentMessage } from '../authText';
 import { emailFormSchema } from '../credentialSchemas';
 import { useFormRequest } from '../hooks/useFormRequest';
 import { EmailField } from './EmailField';
@@ -64,7 +64,7 @@ export function SignInLinkScreen(): ReactNode {
       <EmptyState
         pose="welcome"
         title="Check your email"
-        message={`We sent a link to ${sentLink.email}. Open it on this phone within ${LINK_LIFETIME_MINUTES} minutes.`}
+        message={formatLinkSentMessage(sentLink.email)}
       >
         <AppText variant="secondary" className="text-center">
           Nothing yet? Look in your spam folder.

@@ -5,7 +5,7 @@ import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
 import { formatActionError } from '@/shared/format/errors';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
 
-import { getSignOutMessage } from '../signOutMessage';
+import { getSignOutMessage } from '../authText';
 
 interface SignOutSheetProps {
   onClose: () => void;

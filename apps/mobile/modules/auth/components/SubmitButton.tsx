@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ApiError } from '@/data';
+import { hasErrorCode } from '@/data';
 import { Button } from '@/shared/components/Button';
 import { ErrorNotice } from '@/shared/components/Notice';
 import { formatActionError } from '@/shared/format/errors';
@@ -17,7 +17,7 @@ interface SubmitButtonProps {
 /** The button that sends `request`, under the reason why it is slow or has failed. */
 export function SubmitButton({ label, request, variant }: SubmitButtonProps): ReactNode {
   const { submit, isPending, error } = request;
-  const isUnreachable = error instanceof ApiError && error.code === 'unreachable';
+  const isUnreachable = hasErrorCode(error, 'unreachable');
   return (
     <>
       {isPending && <SlowRequestNotice />}

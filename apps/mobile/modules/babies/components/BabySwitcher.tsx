@@ -7,7 +7,6 @@ import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/ListRow';
 import { RowGroup } from '@/shared/components/RowGroup';
-import { SelectionMark } from '@/shared/components/SelectionMark';
 import { Sheet } from '@/shared/components/Sheet';
 
 import { useSelectedBaby } from '../hooks/useSelectedBaby';
@@ -60,7 +59,6 @@ export function BabySwitcher(): ReactNode {
                 title={baby.name}
                 isSelected={baby === selectedBaby}
                 leading={<BabyAvatar name={baby.name} />}
-                trailing={<SelectionMark shape="radio" isSelected={baby === selectedBaby} />}
                 onPress={() => selectBaby(baby.id)}
               />
             ))}

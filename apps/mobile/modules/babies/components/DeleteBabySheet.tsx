@@ -5,7 +5,7 @@ import { buildBabyDeletionChanges, buildBabyEntryDeletions } from '@/domain/baby
 import type { Change } from '@/domain/changes';
 import type { Baby } from '@/domain/records';
 import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
-import { formatCount } from '@/shared/format/quantities';
+import { formatEntryCount } from '@/shared/diary/entryText';
 
 interface DeleteBabySheetProps {
   baby: Baby;
@@ -18,7 +18,7 @@ export function DeleteBabySheet({ baby, onConfirm, onCancel }: DeleteBabySheetPr
   const entryCount = buildBabyEntryDeletions(diary, baby.id).length;
   const sentences = [
     entryCount > 0 &&
-      `Their feeds, symptoms and photos (${formatCount(entryCount, 'entry', 'entries')}) will be erased from your account and every phone.`,
+      `Their feeds, symptoms and photos (${formatEntryCount(entryCount)}) will be erased from your account and every phone.`,
     'Your meals and milk stash stay.',
     diary.babies.length === 1 && 'You’ll need to add a baby to keep logging.',
   ];

@@ -1,12 +1,13 @@
 import { usePathname } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCollection } from '@/data';
 import { AppText } from '@/shared/components/AppText';
 import { MascotDisc } from '@/shared/components/Mascot';
+import { useAnnouncement } from '@/shared/hooks/useAnnouncement';
 
 import { BADGE_TYPES } from '../badgeTypes';
 import { useBadgeAwards } from '../hooks/useBadgeAwards';
@@ -25,9 +26,10 @@ export function BadgeCelebration(): ReactNode {
     ? undefined
     : badges.find(({ code }) => !shownCodes.includes(code))?.code;
 
+  useAnnouncement(newCode && `Badge earned: ${BADGE_TYPES[newCode].name}`);
+
   useEffect(() => {
     if (!newCode) return;
-    AccessibilityInfo.announceForAccessibility(`Badge earned: ${BADGE_TYPES[newCode].name}`);
     const timeout = setTimeout(
       () => setShownCodes((codes) => [...codes, newCode]),
       CELEBRATION_DURATION_MS,

@@ -14,9 +14,8 @@ import { MascotCard } from '@/shared/components/MascotCard';
 import { ErrorNotice } from '@/shared/components/Notice';
 import { RowGroup } from '@/shared/components/RowGroup';
 import { Section } from '@/shared/components/Section';
-import { SelectionMark } from '@/shared/components/SelectionMark';
 import { StackPage } from '@/shared/components/StackPage';
-import { formatCount } from '@/shared/format/quantities';
+import { formatEntryCount } from '@/shared/diary/entryText';
 
 import { useExport } from '../hooks/useExport';
 import { RangeField } from './RangeField';
@@ -88,14 +87,13 @@ export function ExportScreen(): ReactNode {
               subtitle={subtitle}
               isSelected={value === format}
               leading={<IconTile glyph={glyph} tone={tone} />}
-              trailing={<SelectionMark shape="radio" isSelected={value === format} />}
               onPress={() => setFormat(value)}
             />
           ))}
         </RowGroup>
         <AppText variant="secondary">
-          {formatCount(entryCount, 'entry', 'entries')}. The file is made on your phone and includes
-          your notes, but no photos.
+          {formatEntryCount(entryCount)}. The file is made on your phone and includes your notes,
+          but no photos.
           {format === 'pdf' &&
             ` Its signals cover the ${ANALYSIS_PERIOD_DAYS} days up to the end date.`}
         </AppText>

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 
-import type { DateRange } from '@/domain/calendar';
+import { getRecentRange, type DateRange } from '@/domain/calendar';
 import { Chip, ChipGroup } from '@/shared/components/Chip';
 import { Section } from '@/shared/components/Section';
 import { DateRangeInputs } from '@/shared/forms/DateRangeInputs';
 import { useNow } from '@/shared/hooks/useNow';
-
-import { getRecentRange } from '../hooks/useExport';
 
 const PRESET_DAY_COUNTS = [7, 14, 30, 60];
 

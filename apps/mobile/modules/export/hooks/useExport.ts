@@ -3,7 +3,7 @@ import { useForm, useWatch, type Control } from 'react-hook-form';
 
 import { createId, useAppData, useDiary, usePreferences } from '@/data';
 import { findBadge } from '@/domain/badges';
-import { addDays, toCalendarDate, type DateRange } from '@/domain/calendar';
+import { getRecentRange, type DateRange } from '@/domain/calendar';
 import { useSelectedBaby } from '@/modules/babies';
 import { useServices } from '@/services/ServicesContext';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
@@ -35,11 +35,6 @@ interface Export {
   share: () => void;
   isSharing: boolean;
   hasFailed: boolean;
-}
-
-export function getRecentRange(dayCount: number, now: Date): DateRange {
-  const endDate = toCalendarDate(now);
-  return { startDate: addDays(endDate, 1 - dayCount), endDate };
 }
 
 function countEntries({ entries, factors }: Report): number {

@@ -2,10 +2,15 @@ import type { FoodItem, Symptom } from '@/domain/records';
 import type { ChainEntry } from '@/domain/signals';
 import type { Trigger } from '@/domain/triggers';
 import { formatVolume, type VolumeUnit } from '@/domain/volume';
-import { getSeverityLabel, getSymptomLabel, NURSING_SIDE_LABELS } from '@/shared/diary/labels';
+import {
+  formatFoodNames,
+  formatFoodWithBrand,
+  formatNursingSummary,
+} from '@/shared/diary/entryText';
+import { getSeverityLabel, getSymptomLabel } from '@/shared/diary/labels';
 import { formatDuration, formatList } from '@/shared/format/quantities';
 
-import { formatFoodNames, formatInlineName } from './phrases';
+import { formatInlineName } from './phrases';
 
 interface ChainEntryText {
   action: string;
@@ -23,7 +28,7 @@ interface ChainContext {
 function describeTaggedFoods(foods: readonly FoodItem[], trigger: Trigger, title: string): string {
   const names = foods
     .filter((food) => food.triggerIds.includes(trigger.id))
-    .map(({ name, brand }) => (brand ? `${name} (${brand})` : name));
+    .map(formatFoodWithBrand);
   const nameList = formatList(names);
   return nameList === title
     ? `Tagged ${formatInlineName(trigger.name)}`
@@ -57,7 +62,7 @@ export function describeChainEntry(
     case 'nursingFeeds':
       return {
         action: `${babyName} nursed`,
-        title: `${NURSING_SIDE_LABELS[record.side]} · ${formatDuration(record.minutes)}`,
+        title: formatNursingSummary(record),
       };
     case 'solidFeeds': {
       const title = formatFoodNames(record.foods);

@@ -1,5 +1,5 @@
-import { MS_PER_MINUTE } from '@/domain/calendar';
-import type { FoodItem, Timestamp } from '@/domain/records';
+import { toMinuteIndex } from '@/domain/calendar';
+import type { Timestamp } from '@/domain/records';
 import type { Trigger } from '@/domain/triggers';
 import { getSymptomLabel } from '@/shared/diary/labels';
 import { formatCount, formatDuration, formatList } from '@/shared/format/quantities';
@@ -17,10 +17,6 @@ export function formatTriggerNames(triggers: readonly Trigger[]): string {
   return formatList(triggers.map((trigger) => formatInlineName(trigger.name)));
 }
 
-export function formatFoodNames(foods: readonly FoodItem[]): string {
-  return foods.map((food) => food.name).join(', ');
-}
-
 /** "symptoms", or the filtered type: "rash". */
 export function getSymptomNoun(symptomType: string | null): string {
   return symptomType === null ? 'symptoms' : formatInlineName(getSymptomLabel(symptomType));
@@ -33,8 +29,7 @@ export function formatReactionTime(hours: number): string {
 
 /** "4 h 30 min later", "12 days 3 h later". It counts clock minutes, to match the times shown. */
 export function formatTimeBetween(start: Timestamp, end: Timestamp): string {
-  const getMinuteIndex = (time: Timestamp): number => Math.floor(Date.parse(time) / MS_PER_MINUTE);
-  const minutes = Math.abs(getMinuteIndex(end) - getMinuteIndex(start));
+  const minutes = Math.abs(toMinuteIndex(end) - toMinuteIndex(start));
   if (minutes === 0) return 'Right away';
 
   // A pump time edited on another phone can follow its bottle.

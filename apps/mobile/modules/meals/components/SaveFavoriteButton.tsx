@@ -23,7 +23,7 @@ export function SaveFavoriteButton({ form }: SaveFavoriteButtonProps): ReactNode
   const content = resolveMealContent({ name, foods }, useUsableTriggers());
   const favorite = findFavoriteByName(useCollection('favorites'), content.name);
   const isSaved = favorite !== undefined && areFoodsEqual(favorite.foods, content.foods);
-  const { stores } = useAppData();
+  const { getDiary } = useAppData();
   const applyChanges = useApplyChanges();
   const isWritingRef = useRef(false);
 
@@ -32,8 +32,7 @@ export function SaveFavoriteButton({ form }: SaveFavoriteButtonProps): ReactNode
     isWritingRef.current = true;
     Keyboard.dismiss();
     // Validation is asynchronous, so a first tap can have stored the favorite since this render.
-    const { favorites } = stores.diary.getState().diary;
-    const existingId = findFavoriteByName(favorites, fields.name)?.id;
+    const existingId = findFavoriteByName(getDiary().favorites, fields.name)?.id;
     const record = { id: existingId ?? createId(), name: fields.name, foods: fields.foods };
     await applyChanges(
       [{ type: 'save', collection: 'favorites', record }],

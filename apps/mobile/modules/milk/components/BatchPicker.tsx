@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { BatchBalance } from '@/domain/milk';
 import { Chip, ChipGroup } from '@/shared/components/Chip';
+import { FullScreenModal } from '@/shared/components/FullScreenModal';
 import { StackPage } from '@/shared/components/StackPage';
-import { ThemeScope, useThemeName } from '@/shared/theme/ThemeScope';
 
 import { BatchSummary } from './BatchSummary';
 import { SourceOption } from './SourceOption';
@@ -26,53 +26,44 @@ export function BatchPicker({
   onSelect,
   onClose,
 }: BatchPickerProps): ReactNode {
-  const themeName = useThemeName();
   const isMotionReduced = useReducedMotion();
   const [isNewestFirst, setIsNewestFirst] = useState(false);
   return (
-    <Modal
-      animationType={isMotionReduced ? 'none' : 'slide'}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <ThemeScope themeName={themeName} className="flex-1">
-        <StackPage title="Choose a bag" exitKind="close" onExit={onClose} isScrollable={false}>
-          <View className="px-4 pb-3 pt-2">
-            <ChipGroup>
-              <Chip
-                role="radio"
-                label="Oldest first"
-                isSelected={!isNewestFirst}
-                onPress={() => setIsNewestFirst(false)}
-              />
-              <Chip
-                role="radio"
-                label="Newest first"
-                isSelected={isNewestFirst}
-                onPress={() => setIsNewestFirst(true)}
-              />
-            </ChipGroup>
-          </View>
-          <FlashList
-            // A new order starts at the top.
-            key={String(isNewestFirst)}
-            data={isNewestFirst ? [...balances].reverse() : balances}
-            keyExtractor={({ batch }) => batch.id}
-            renderItem={({ item }) => (
-              <View className="px-4 pb-2">
-                <SourceOption
-                  isSelected={item.batch.id === selectedId}
-                  onPress={() => onSelect(item.batch.id)}
-                >
-                  <BatchSummary balance={item} />
-                </SourceOption>
-              </View>
-            )}
-          />
-        </StackPage>
-      </ThemeScope>
-    </Modal>
+    <FullScreenModal animationType={isMotionReduced ? 'none' : 'slide'} onClose={onClose}>
+      <StackPage title="Choose a bag" exitKind="close" onExit={onClose} isScrollable={false}>
+        <View className="px-4 pb-3 pt-2">
+          <ChipGroup>
+            <Chip
+              role="radio"
+              label="Oldest first"
+              isSelected={!isNewestFirst}
+              onPress={() => setIsNewestFirst(false)}
+            />
+            <Chip
+              role="radio"
+              label="Newest first"
+              isSelected={isNewestFirst}
+              onPress={() => setIsNewestFirst(true)}
+            />
+          </ChipGroup>
+        </View>
+        <FlashList
+          // A new order starts at the top.
+          key={String(isNewestFirst)}
+          data={isNewestFirst ? [...balances].reverse() : balances}
+          keyExtractor={({ batch }) => batch.id}
+          renderItem={({ item }) => (
+            <View className="px-4 pb-2">
+              <SourceOption
+                isSelected={item.batch.id === selectedId}
+                onPress={() => onSelect(item.batch.id)}
+              >
+                <BatchSummary balance={item} />
+              </SourceOption>
+            </View>
+          )}
+        />
+      </StackPage>
+    </FullScreenModal>
   );
 }

@@ -4,8 +4,8 @@ import type { NursingFeed } from '@/domain/records';
 import { BabyField } from '@/modules/babies';
 import { EditorScreen } from '@/modules/editor';
 import { Notice } from '@/shared/components/Notice';
+import { formatNursingSummary } from '@/shared/diary/entryText';
 import { ENTRY_TYPES } from '@/shared/diary/entryTypes';
-import { NURSING_SIDE_LABELS } from '@/shared/diary/labels';
 import { formatDuration, formatTimeAgo } from '@/shared/format/quantities';
 import { StepperField } from '@/shared/forms/StepperField';
 import { TimeField } from '@/shared/forms/TimeField';
@@ -26,7 +26,7 @@ interface LastFeedNoticeProps {
 function LastFeedNotice({ feed }: LastFeedNoticeProps): ReactNode {
   const { glyph, tone } = ENTRY_TYPES.nursingFeeds;
   const timeAgo = formatTimeAgo(feed.startedAt, useNow()).toLowerCase();
-  const summary = `${NURSING_SIDE_LABELS[feed.side]} · ${formatDuration(feed.minutes)}`;
+  const summary = formatNursingSummary(feed);
   return <Notice tone={tone} glyph={glyph} title={`Last nursed ${timeAgo}`} message={summary} />;
 }
 

@@ -3,12 +3,12 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FullScreenModal } from '@/shared/components/FullScreenModal';
 import { IconButton } from '@/shared/components/IconButton';
 import { ScreenHeader } from '@/shared/components/ScreenHeader';
-import { ThemeScope } from '@/shared/theme/ThemeScope';
 
 import { Photo } from './Photo';
 
@@ -45,32 +45,29 @@ export function PhotoViewer({
   );
 
   return (
-    <Modal
-      transparent
+    <FullScreenModal
       animationType="fade"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
+      themeName="dark"
+      className="bg-background"
+      onClose={onClose}
     >
-      <ThemeScope themeName="dark" className="flex-1 bg-background">
-        <StatusBar style="light" />
-        <View className="flex-1" style={{ paddingTop: top, paddingBottom: bottom }}>
-          <ScreenHeader title={title} exitKind="close" onExit={onClose} action={removeButton} />
-          <ScrollView
-            key={photoId}
-            maximumZoomScale={MAX_ZOOM_SCALE}
-            contentContainerClassName="flex-1"
-          >
-            <Photo photoId={photoId} label={title} variant="full" />
-          </ScrollView>
-          {photoIds.length > 1 && (
-            <View className="flex-row justify-center gap-6 py-4">
-              <IconButton glyph={ChevronLeft} label="Previous photo" onPress={() => moveBy(-1)} />
-              <IconButton glyph={ChevronRight} label="Next photo" onPress={() => moveBy(1)} />
-            </View>
-          )}
-        </View>
-      </ThemeScope>
-    </Modal>
+      <StatusBar style="light" />
+      <View className="flex-1" style={{ paddingTop: top, paddingBottom: bottom }}>
+        <ScreenHeader title={title} exitKind="close" onExit={onClose} action={removeButton} />
+        <ScrollView
+          key={photoId}
+          maximumZoomScale={MAX_ZOOM_SCALE}
+          contentContainerClassName="flex-1"
+        >
+          <Photo photoId={photoId} label={title} variant="full" />
+        </ScrollView>
+        {photoIds.length > 1 && (
+          <View className="flex-row justify-center gap-6 py-4">
+            <IconButton glyph={ChevronLeft} label="Previous photo" onPress={() => moveBy(-1)} />
+            <IconButton glyph={ChevronRight} label="Next photo" onPress={() => moveBy(1)} />
+          </View>
+        )}
+      </View>
+    </FullScreenModal>
   );
 }

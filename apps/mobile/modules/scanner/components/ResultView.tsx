@@ -5,13 +5,11 @@ import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { Card } from '@/shared/components/Card';
 import { EmptyState } from '@/shared/components/EmptyState';
-import { IconTile } from '@/shared/components/IconTile';
 import { ListRow } from '@/shared/components/ListRow';
 import { RowGroup } from '@/shared/components/RowGroup';
 import { Section } from '@/shared/components/Section';
-import { SelectionMark } from '@/shared/components/SelectionMark';
 import { StackPage } from '@/shared/components/StackPage';
-import { TRIGGER_GLYPHS } from '@/shared/diary/triggerGlyphs';
+import { TriggerTile } from '@/shared/diary/TriggerTile';
 import { formatCount } from '@/shared/format/quantities';
 
 import { useLabelMatches, type LabelFinding } from '../hooks/useLabelMatches';
@@ -45,10 +43,7 @@ function FindingList({ presence, findings, selectedIds, onToggle }: FindingListP
             title={trigger.name}
             subtitle={keywords.join(', ')}
             isSelected={selectedIds.includes(trigger.id)}
-            leading={<IconTile glyph={TRIGGER_GLYPHS[trigger.icon]} tone={trigger.tone} />}
-            trailing={
-              <SelectionMark shape="checkbox" isSelected={selectedIds.includes(trigger.id)} />
-            }
+            leading={<TriggerTile trigger={trigger} />}
             onPress={() => onToggle(trigger.id)}
           />
         ))}

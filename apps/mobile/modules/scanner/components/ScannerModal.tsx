@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
 
-import { ThemeScope, useThemeName } from '@/shared/theme/ThemeScope';
+import { FullScreenModal } from '@/shared/components/FullScreenModal';
 
 import { useLabelReading } from '../hooks/useLabelReading';
 import { CaptureView } from './CaptureView';
@@ -13,28 +12,19 @@ interface ScannerModalProps {
 }
 
 export function ScannerModal({ onConfirm, onClose }: ScannerModalProps): ReactNode {
-  const themeName = useThemeName();
   const reading = useLabelReading();
   return (
-    <Modal
-      transparent
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <ThemeScope themeName={themeName} className="flex-1">
-        {reading.text === null ? (
-          <CaptureView reading={reading} onClose={onClose} />
-        ) : (
-          <ResultView
-            text={reading.text}
-            onConfirm={onConfirm}
-            onRescan={reading.reset}
-            onClose={onClose}
-          />
-        )}
-      </ThemeScope>
-    </Modal>
+    <FullScreenModal animationType="slide" onClose={onClose}>
+      {reading.text === null ? (
+        <CaptureView reading={reading} onClose={onClose} />
+      ) : (
+        <ResultView
+          text={reading.text}
+          onConfirm={onConfirm}
+          onRescan={reading.reset}
+          onClose={onClose}
+        />
+      )}
+    </FullScreenModal>
   );
 }

@@ -9,6 +9,7 @@ import {
 } from '@/domain/keywords';
 import { buildTriggerIndex, type Trigger } from '@/domain/triggers';
 import { useUsableTriggers } from '@/modules/triggers';
+import { toggleItem } from '@/shared/toggleItem';
 
 export interface LabelFinding extends MatchGroup {
   trigger: Trigger;
@@ -39,9 +40,7 @@ export function useLabelMatches(text: string): LabelMatches {
     findings.filter(({ presence }) => presence === 'contains').map(({ triggerId }) => triggerId),
   );
   const toggleTrigger = (triggerId: string): void =>
-    setSelectedIds((ids) =>
-      ids.includes(triggerId) ? ids.filter((id) => id !== triggerId) : [...ids, triggerId],
-    );
+    setSelectedIds((ids) => toggleItem(ids, triggerId));
 
   return { segments, findings, selectedIds, toggleTrigger };
 }

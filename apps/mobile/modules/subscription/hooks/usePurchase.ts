@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { ApiError, useAppData, useSession } from '@/data';
+import { hasErrorCode, useAppData, useSession } from '@/data';
 import { useServices } from '@/services/ServicesContext';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
 
@@ -30,8 +30,7 @@ export function usePurchase(): Purchase {
       await session.verifyReceipt(receipt);
       return 'verified';
     } catch (error) {
-      const isRefused = error instanceof ApiError && error.code === 'receipt_refused';
-      return isRefused ? 'refused' : 'unverified';
+      return hasErrorCode(error, 'receipt_refused') ? 'refused' : 'unverified';
     }
   };
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useSyncSummary } from '@/data';
 import { ErrorNotice } from '@/shared/components/Notice';
-import { formatCount } from '@/shared/format/quantities';
+import { formatEntryCount } from '@/shared/diary/entryText';
 
 import { QuarantineNotice } from './QuarantineNotice';
 
@@ -15,7 +15,7 @@ export function SyncNotice(): ReactNode {
       {hasQuarantinedData && <QuarantineNotice />}
       {failedChanges.length > 0 && (
         <ErrorNotice
-          title={`${formatCount(failedChanges.length, 'entry', 'entries')} couldn’t sync`}
+          title={`${formatEntryCount(failedChanges.length)} couldn’t sync`}
           message="Still on this phone. Tap to review."
           onPress={() => router.navigate('/sync-status')}
         />

@@ -7,7 +7,8 @@ import type { BottleFeed, FoodItem, OtherFactor, Symptom } from '@/domain/record
 import { buildTriggerIndex, collectTriggerIds } from '@/domain/triggers';
 import { AppText } from '@/shared/components/AppText';
 import { Tag } from '@/shared/components/Tag';
-import { getSeverityLabel, NURSING_SIDE_LABELS } from '@/shared/diary/labels';
+import { formatNursingSummary } from '@/shared/diary/entryText';
+import { getSeverityLabel } from '@/shared/diary/labels';
 import { SeverityDots } from '@/shared/diary/SeverityDots';
 import { TriggerTag } from '@/shared/diary/TriggerTag';
 import { formatInlineDayAndTime, formatShortDate } from '@/shared/format/dates';
@@ -82,11 +83,7 @@ export function EntryDetails({
     case 'symptoms':
       return <SymptomDetails symptom={record} isExcluded={isExcluded} />;
     case 'nursingFeeds':
-      return (
-        <DetailText
-          text={`${NURSING_SIDE_LABELS[record.side]} · ${formatDuration(record.minutes)}`}
-        />
-      );
+      return <DetailText text={formatNursingSummary(record)} />;
     case 'milkBatches':
       return <DetailText text={record.discardedAt ? 'Discarded' : 'Added to your stash'} />;
     case 'bottleFeeds':

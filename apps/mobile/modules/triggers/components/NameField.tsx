@@ -9,12 +9,12 @@ import type { CustomTrigger } from '@/domain/records';
 import type { BuiltInTrigger, Trigger } from '@/domain/triggers';
 import { Button } from '@/shared/components/Button';
 import { Notice } from '@/shared/components/Notice';
+import { TriggerTile } from '@/shared/diary/TriggerTile';
 import { FieldError } from '@/shared/forms/FieldError';
 import { TextBox } from '@/shared/forms/TextBox';
 
 import type { DuplicateOffer } from '../hooks/useTriggerEditor';
 import type { TriggerForm } from '../triggerSchema';
-import { TriggerTile } from './TriggerTile';
 
 interface NameFieldProps {
   form: TriggerForm;

@@ -9,11 +9,11 @@ import { ListRow } from '@/shared/components/ListRow';
 import { RowGroup } from '@/shared/components/RowGroup';
 import { Tag } from '@/shared/components/Tag';
 import { SignalBadge } from '@/shared/diary/SignalBadge';
+import { TriggerTile } from '@/shared/diary/TriggerTile';
 
 import type { TriggerUsage } from '../hooks/useTriggerUsage';
 import { getTriggerDetailsHref } from '../triggerRoutes';
 import { formatUseCount } from '../triggerText';
-import { TriggerTile } from './TriggerTile';
 
 /** Below this width, divided by the font scale, a signal leaves too little room for the name. */
 const TRAILING_SIGNAL_MIN_WIDTH = 360;

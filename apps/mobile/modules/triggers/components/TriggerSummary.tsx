@@ -9,10 +9,10 @@ import { Card } from '@/shared/components/Card';
 import { Divider } from '@/shared/components/Divider';
 import { ListRow } from '@/shared/components/ListRow';
 import { SignalBadge } from '@/shared/diary/SignalBadge';
+import { TriggerTile } from '@/shared/diary/TriggerTile';
 
 import type { TriggerUsage } from '../hooks/useTriggerUsage';
 import { formatUseCount } from '../triggerText';
-import { TriggerTile } from './TriggerTile';
 
 interface TriggerSummaryProps {
   trigger: Trigger;

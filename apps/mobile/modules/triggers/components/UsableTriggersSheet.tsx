@@ -7,11 +7,11 @@ import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { ListRow } from '@/shared/components/ListRow';
 import { RowGroup } from '@/shared/components/RowGroup';
-import { SelectionMark } from '@/shared/components/SelectionMark';
 import { Sheet } from '@/shared/components/Sheet';
+import { TriggerTile } from '@/shared/diary/TriggerTile';
+import { toggleItem } from '@/shared/toggleItem';
 
 import { useUsableTriggers } from '../hooks/useUsableTriggers';
-import { TriggerTile } from './TriggerTile';
 
 interface UsableTriggersSheetProps {
   onClose: () => void;
@@ -29,10 +29,7 @@ export function UsableTriggersSheet({ onClose }: UsableTriggersSheetProps): Reac
   const [selectedIds, setSelectedIds] = useState(useUsableTriggers().map(({ id }) => id));
   const missingCount = FREE_CUSTOM_TRIGGERS_MAX_COUNT - selectedIds.length;
 
-  const toggleTrigger = (id: string): void =>
-    setSelectedIds(
-      selectedIds.includes(id) ? selectedIds.filter((other) => other !== id) : [...selectedIds, id],
-    );
+  const toggleTrigger = (id: string): void => setSelectedIds(toggleItem(selectedIds, id));
   const saveSelection = (): void => {
     onClose();
     void applyChanges(buildPinChanges(customTriggers, selectedIds), 'Your choice is saved');
@@ -46,20 +43,16 @@ export function UsableTriggersSheet({ onClose }: UsableTriggersSheetProps): Reac
       <RowGroup>
         {customTriggers
           .filter(({ isArchived }) => !isArchived)
-          .map((trigger) => {
-            const isSelected = selectedIds.includes(trigger.id);
-            return (
-              <ListRow
-                key={trigger.id}
-                role="checkbox"
-                title={trigger.name}
-                isSelected={isSelected}
-                leading={<TriggerTile trigger={trigger} size={36} />}
-                trailing={<SelectionMark shape="checkbox" isSelected={isSelected} />}
-                onPress={() => toggleTrigger(trigger.id)}
-              />
-            );
-          })}
+          .map((trigger) => (
+            <ListRow
+              key={trigger.id}
+              role="checkbox"
+              title={trigger.name}
+              isSelected={selectedIds.includes(trigger.id)}
+              leading={<TriggerTile trigger={trigger} size={36} />}
+              onPress={() => toggleTrigger(trigger.id)}
+            />
+          ))}
       </RowGroup>
       <Button
         label={getSaveLabel(missingCount)}

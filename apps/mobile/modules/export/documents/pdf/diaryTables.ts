@@ -4,7 +4,8 @@ import { findBatch } from '@/domain/milk';
 import { findExcludingFactor } from '@/domain/otherFactors';
 import type { CalendarDate, FoodItem, Meal, OtherFactor, Symptom } from '@/domain/records';
 import { formatVolume, type VolumeUnit } from '@/domain/volume';
-import { getSymptomLabel, NURSING_SIDE_LABELS, OTHER_FACTOR_LABELS } from '@/shared/diary/labels';
+import { formatFoodWithBrand, formatNursingSummary } from '@/shared/diary/entryText';
+import { getSymptomLabel, OTHER_FACTOR_LABELS } from '@/shared/diary/labels';
 import { formatDateWithYear, formatShortDate, formatTime } from '@/shared/format/dates';
 import { formatCount, formatDuration } from '@/shared/format/quantities';
 
@@ -18,7 +19,7 @@ function joinParts(...parts: (string | false | null | undefined)[]): string {
 }
 
 function formatFoods(foods: readonly FoodItem[]): string {
-  return foods.map(({ name, brand }) => (brand ? `${name} (${brand})` : name)).join(', ');
+  return foods.map(formatFoodWithBrand).join(', ');
 }
 
 function describeMeal({ name, foods }: Meal): string {
@@ -58,9 +59,7 @@ function describeEntry(
     case 'symptoms':
       return { details: describeSymptom(report, record), note: record.note };
     case 'nursingFeeds':
-      return {
-        details: joinParts(NURSING_SIDE_LABELS[record.side], formatDuration(record.minutes)),
-      };
+      return { details: formatNursingSummary(record) };
     case 'milkBatches':
       return {
         details: joinParts(formatVolume(record.volumeMl, unit), record.discardedAt && 'discarded'),

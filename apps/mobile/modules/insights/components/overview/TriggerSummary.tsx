@@ -3,9 +3,8 @@ import { View } from 'react-native';
 
 import type { TriggerStat } from '@/domain/signals';
 import { AppText } from '@/shared/components/AppText';
-import { IconTile } from '@/shared/components/IconTile';
 import { SignalBadge } from '@/shared/diary/SignalBadge';
-import { TRIGGER_GLYPHS } from '@/shared/diary/triggerGlyphs';
+import { TriggerTile } from '@/shared/diary/TriggerTile';
 import { formatCount } from '@/shared/format/quantities';
 
 interface TriggerSummaryProps {
@@ -17,7 +16,7 @@ export function TriggerSummary({ stat }: TriggerSummaryProps): ReactNode {
   const { trigger } = stat;
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
-      <IconTile glyph={TRIGGER_GLYPHS[trigger.icon]} tone={trigger.tone} />
+      <TriggerTile trigger={trigger} />
       <View className="min-w-24 flex-1 gap-0.5">
         <AppText variant={stat.isFeatured ? 'heading' : 'label'} numberOfLines={2}>
           {trigger.name}

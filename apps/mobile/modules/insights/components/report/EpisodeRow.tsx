@@ -8,12 +8,13 @@ import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { IconTile } from '@/shared/components/IconTile';
 import { ListRow } from '@/shared/components/ListRow';
+import { formatFoodNames } from '@/shared/diary/entryText';
 import { ENTRY_TYPES } from '@/shared/diary/entryTypes';
 import { getSymptomLabel } from '@/shared/diary/labels';
 import { formatShortDate } from '@/shared/format/dates';
 
 import { openReportPage } from '../../navigation';
-import { formatFoodNames, formatReactionTime } from '../../text/phrases';
+import { formatReactionTime } from '../../text/phrases';
 import type { TriggerReport } from '../../types';
 
 function describeExposure(exposure: Exposure): string {

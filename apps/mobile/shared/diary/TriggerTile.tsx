@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { Trigger } from '@/domain/triggers';
-import { IconTile } from '@/shared/components/IconTile';
-import { TRIGGER_GLYPHS } from '@/shared/diary/triggerGlyphs';
+
+import { IconTile } from '../components/IconTile';
+import { TRIGGER_GLYPHS } from './triggerGlyphs';
 
 interface TriggerTileProps {
   trigger: Pick<Trigger, 'icon' | 'tone'>;
