@@ -21,7 +21,7 @@ function readStorage(page: Page): Promise<string> {
   return page.evaluate(() => JSON.stringify(localStorage));
 }
 
-test('check 1: a new account passes onboarding and has 14 trial days', async ({ page, phone }) => {
+test('a new account passes onboarding and has 14 trial days', async ({ page, phone }) => {
   await phone.openApp({ account: null });
   await getButton(page, 'Create account').click();
   await fillCredentials(page, createEmail());

@@ -10,9 +10,8 @@ import {
 } from '@/testing/factories';
 import { buildPastMeal, getPastTime } from '@/testing/signalFactories';
 
+import { getButton } from './harness/accountSteps';
 import { expect, test } from './harness/fixtures';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function pickTime(phone, time) {
   await getButton(phone.page, 'Pick a time').click();
@@ -32,10 +31,7 @@ for (const [mode, exposureText] of [
   ['pumping', '1 exposure'],
   ['both', '2 exposures'],
 ]) {
-  test(`check 5: a bottle is traced to the meal before pumping (${mode})`, async ({
-    page,
-    phone,
-  }) => {
+  test(`a bottle is traced to the meal before pumping (${mode})`, async ({ page, phone }) => {
     const account = await phone.openApp({
       now: '2027-01-11T23:30:00Z',
       records: { babies: [buildBaby({ mode })] },
@@ -79,10 +75,7 @@ for (const [mode, exposureText] of [
   });
 }
 
-test('check 7: teething greys a symptom and takes it out of the statistics', async ({
-  page,
-  phone,
-}) => {
+test('teething greys a symptom and takes it out of the statistics', async ({ page, phone }) => {
   const account = await phone.openApp({
     route: '/insights',
     records: {

@@ -21,7 +21,7 @@ async function fillPastaMeal(page: Page) {
   await page.getByRole('checkbox', { name: 'Dairy' }).click();
 }
 
-test('check 2: a tagged meal appears on Today and in a History search', async ({ page, phone }) => {
+test('a tagged meal appears on Today and in a History search', async ({ page, phone }) => {
   const account = await phone.openApp({ records: { meals: [buildMeal({ name: 'Soup' })] } });
   await fillPastaMeal(page);
 
@@ -39,7 +39,7 @@ test('check 2: a tagged meal appears on Today and in a History search', async ({
   await expect(page.getByRole('button', { name: /Pasta.*Gluten.*Dairy/ })).toBeVisible();
 });
 
-test('check 3: a favorite logs the same foods at the current time', async ({ page, phone }) => {
+test('a favorite logs the same foods at the current time', async ({ page, phone }) => {
   const account = await phone.openApp({ now: '2027-01-12T08:00:00Z' });
   await fillPastaMeal(page);
   await page.getByRole('button', { name: 'Save as favorite' }).click();

@@ -42,7 +42,7 @@ async function countPhotoFiles(userId, pages) {
   return [serverCount, ...(await Promise.all(phoneCounts))];
 }
 
-test('check 4: a symptom with two photos, logged offline, syncs after reconnecting', async ({
+test('a symptom with two photos, logged offline, syncs after reconnecting', async ({
   page,
   phone,
   secondPhone,

@@ -10,10 +10,7 @@ const AFTER_TRIAL = '2027-01-27T15:00:00Z';
 /** US Letter inside the report's margins, in CSS pixels. */
 const PRINTABLE_AREA = { width: 720, height: 960 };
 
-test('check 8: soy lecithin on a label photo is highlighted and becomes a tag', async ({
-  page,
-  phone,
-}) => {
+test('soy lecithin on a label photo is highlighted and becomes a tag', async ({ page, phone }) => {
   await phone.openApp({ route: '/meal' });
   await page.getByRole('button', { name: /Scan label/ }).click();
 
@@ -24,7 +21,7 @@ test('check 8: soy lecithin on a label photo is highlighted and becomes a tag', 
   await expect(page.getByRole('checkbox', { name: 'Soy', exact: true })).toBeChecked();
 });
 
-test.describe('check 9: after the trial', () => {
+test.describe('after the trial', () => {
   test.beforeEach(async ({ page, phone }) => {
     await phone.openApp();
     await expect(page.getByText('14 days left')).toBeVisible();
@@ -57,7 +54,7 @@ test.describe('check 9: after the trial', () => {
   });
 });
 
-test('check 10: a 30-day PDF has the trigger table and the disclaimer', async ({ page, phone }) => {
+test('a 30-day PDF has the trigger table and the disclaimer', async ({ page, phone }) => {
   const meals = [buildMeal({ triggerIds: [BUILT_IN_TRIGGER_BY_CODE.dairy.id] })];
   await phone.openApp({ route: '/export', plan: 'pro', records: { meals } });
   await page.getByRole('radio', { name: '30 days' }).click();

@@ -1,6 +1,6 @@
 import { expect, test } from './harness/fixtures';
 
-test('check 11: a symptom two hours in the future is not saved', async ({ page, phone }) => {
+test('a symptom two hours in the future is not saved', async ({ page, phone }) => {
   const account = await phone.openApp({ route: '/symptom' });
   await page.getByRole('radio', { name: 'Fussiness' }).click();
   await page.getByRole('radio', { name: '4, Strong' }).click();

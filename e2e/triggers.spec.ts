@@ -13,7 +13,7 @@ async function fetchMealTags(account) {
   return meals.flatMap(({ foods }) => foods[0].triggerIds);
 }
 
-test('check 12: a fourth custom trigger on the free plan opens the upgrade sheet', async ({
+test('a fourth custom trigger on the free plan opens the upgrade sheet', async ({
   page,
   phone,
 }) => {

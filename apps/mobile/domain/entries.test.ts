@@ -3,12 +3,12 @@
  * @time-zone America/New_York
  */
 import { buildDiary, buildMeal, buildOtherFactor, buildSymptom } from '@/testing/factories';
+import { toTimestamp } from '@/testing/timeZone';
 
 import { getEntries } from './entries';
 
 const DAY = { startDate: '2027-01-12', endDate: '2027-01-12' };
 
-const toTimestamp = (localTime) => new Date(localTime).toISOString();
 const getRecords = (diary, range) => getEntries(diary, range).map(({ record }) => record);
 
 describe('getEntries', () => {

@@ -1,12 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { flushPromises } from './testPhone';
+import { runAndFlush } from './renderApp';
 
 /** Replaces the text of the `index`-th input named `label`, and waits for the form to validate. */
 export async function fillTextBox(label, text, index = 0) {
   const inputs = await screen.findAllByLabelText(label);
-  await act(async () => {
-    fireEvent.changeText(inputs[index], text);
-    await flushPromises();
-  });
+  await runAndFlush(() => fireEvent.changeText(inputs[index], text));
 }

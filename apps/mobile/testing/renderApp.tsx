@@ -8,7 +8,7 @@ import { getMockContext } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import * as appDataModule from '@/data/createAppData';
-import { MS_PER_DAY } from '@/domain/calendar';
+import { addMs, MS_PER_DAY } from '@/domain/calendar';
 import { IosDatePicker } from '@/services/IosDatePicker';
 import { ServicesContext } from '@/services/ServicesContext';
 
@@ -26,7 +26,7 @@ const routeContext = getMockContext(path.join(__dirname, '../app'));
 routeContext.keys().forEach(routeContext);
 
 function buildPlanDates(plan, now) {
-  const addDays = (dayCount) => new Date(Date.parse(now) + dayCount * MS_PER_DAY).toISOString();
+  const addDays = (dayCount) => addMs(now, dayCount * MS_PER_DAY);
   return {
     trialEndsAt: addDays(plan === 'trial' ? 14 : -7),
     proExpiresAt: plan === 'pro' ? addDays(30) : null,
@@ -61,7 +61,7 @@ function captureListeners(addListener) {
 }
 
 /** Runs `action`, then waits for the storage writes, requests and renders that it causes. */
-async function runAndFlush(action) {
+export async function runAndFlush(action) {
   await act(async () => {
     await action();
     await flushPromises();

@@ -50,6 +50,11 @@ export function buildComparedDays({ exposed, unexposed }) {
   };
 }
 
+/** A featured dairy signal: symptoms on 8 of 10 exposure days and 4 of 20 other days. */
+export function buildClearPattern() {
+  return buildComparedDays({ exposed: [8, 10], unexposed: [4, 20] });
+}
+
 /** The first baby's insights for a diary of `records`. */
 export function computeTestInsights(records, { now = NOW, symptomType = null } = {}) {
   const diary = buildDiary(records);

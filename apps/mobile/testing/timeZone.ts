@@ -5,3 +5,8 @@
 export function setTimeZone(timeZone) {
   globalThis.setProcessTimeZone(timeZone);
 }
+
+/** The timestamp of `localTime`, such as `2027-01-12T21:50`, in the device's time zone. */
+export function toTimestamp(localTime) {
+  return new Date(localTime).toISOString();
+}

@@ -51,7 +51,7 @@ export class PhotoLibrary {
     return form;
   }
 
-  /** Does nothing while `canUndo` holds, since Undo can bring back a symptom with its photos. */
+  /** Does nothing while `canUndo` returns true, since Undo can restore a symptom with its photos. */
   async removeOrphanedPhotos(canUndo: () => boolean): Promise<void> {
     const { services, storage, store, userId } = this.options;
     await store.runWrite(async () => {

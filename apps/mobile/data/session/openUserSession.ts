@@ -81,7 +81,12 @@ export async function openUserSession(options: UserSessionOptions): Promise<User
   const editor = new DiaryEditor(store, platform, () => void syncLoop.requestSync());
   const photos = new PhotoLibrary({ userId, services, storage, store, signal, getToken });
   const uploader = new PhotoUploader(api, photos);
-  const pusher = new QueuePusher({ api, store, uploader, isHeld: (item) => editor.isHeld(item) });
+  const pusher = new QueuePusher({
+    api,
+    store,
+    uploader,
+    isDeferred: (item) => editor.isDeferred(item),
+  });
 
   function setToken(newToken: string): Promise<void> {
     return store.runWrite(async () => {
@@ -105,7 +110,7 @@ export async function openUserSession(options: UserSessionOptions): Promise<User
 
   async function pullAndCleanUp(): Promise<void> {
     await pullChanges(api, store);
-    await photos.removeOrphanedPhotos(() => editor.hasHeldChanges());
+    await photos.removeOrphanedPhotos(() => editor.hasDeferredChanges());
   }
 
   const syncLoop = new SyncLoop({

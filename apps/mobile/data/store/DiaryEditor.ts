@@ -10,7 +10,7 @@ import type { QueueItem, QueueUpdate } from './state';
 export const UNDO_TIMEOUT_MS = 6000;
 
 /** The margin covers the animations of the toast that offers Undo. */
-const HOLD_DURATION_MS = UNDO_TIMEOUT_MS + 2000;
+const DEFERRAL_DURATION_MS = UNDO_TIMEOUT_MS + 2000;
 
 export interface AppliedChanges {
   undo(): Promise<void>;
@@ -34,8 +34,8 @@ function isIrreversible({ item, previousRecord }: UndoStep): boolean {
 /** The user's operations on the diary. Each one resolves after its storage write. */
 export class DiaryEditor {
   /** Irreversible changes that are not sent yet. Not stored, since a restart ends every Undo. */
-  private readonly heldSteps = new Map<QueueItem, UndoStep>();
-  private readonly holdTimers = new Set<CancelTimer>();
+  private readonly deferredSteps = new Map<QueueItem, UndoStep>();
+  private readonly deferralTimers = new Set<CancelTimer>();
 
   constructor(
     private readonly store: DiaryStore,
@@ -43,12 +43,12 @@ export class DiaryEditor {
     private readonly requestSync: () => void,
   ) {}
 
-  isHeld(item: QueueItem): boolean {
-    return this.heldSteps.has(item);
+  isDeferred(item: QueueItem): boolean {
+    return this.deferredSteps.has(item);
   }
 
-  hasHeldChanges(): boolean {
-    return this.heldSteps.size > 0;
+  hasDeferredChanges(): boolean {
+    return this.deferredSteps.size > 0;
   }
 
   async applyChanges(changes: readonly Change[]): Promise<AppliedChanges> {
@@ -56,11 +56,11 @@ export class DiaryEditor {
     try {
       await this.updateQueue(() => {
         steps = changes.map((change) => this.buildUndoStep(change));
-        for (const step of steps.filter(isIrreversible)) this.heldSteps.set(step.item, step);
+        for (const step of steps.filter(isIrreversible)) this.deferredSteps.set(step.item, step);
         return steps.map(({ item }) => [getRecordId(item.change), item]);
       });
     } finally {
-      this.scheduleRelease(steps.filter(({ item }) => this.isHeld(item)));
+      this.scheduleDeferralEnd(steps.filter(({ item }) => this.isDeferred(item)));
     }
     return {
       undo: async () => {
@@ -91,7 +91,7 @@ export class DiaryEditor {
   }
 
   stop(): void {
-    for (const cancelTimer of this.holdTimers) cancelTimer();
+    for (const cancelTimer of this.deferralTimers) cancelTimer();
   }
 
   private async updateQueue(getUpdates: () => QueueUpdate[]): Promise<void> {
@@ -111,27 +111,28 @@ export class DiaryEditor {
     const item = { change };
     const previousItem = this.store.state.queue.get(id);
     // After a double tap on Delete, the second Undo must also restore the record.
-    const heldDeletion = previousItem?.change.type === 'delete' && this.heldSteps.get(previousItem);
-    if (heldDeletion && change.type === 'delete') return { ...heldDeletion, item };
+    const deferredDeletion =
+      previousItem?.change.type === 'delete' && this.deferredSteps.get(previousItem);
+    if (deferredDeletion && change.type === 'delete') return { ...deferredDeletion, item };
     return { item, previousItem, previousRecord: this.store.getRecord(id) };
   }
 
   private revertStep({ item, previousItem, previousRecord }: UndoStep): QueueUpdate {
     const { collection } = item.change;
     const id = getRecordId(item.change);
-    const isUnsent = this.isHeld(item) && this.store.state.queue.get(id) === item;
+    const isUnsent = this.isDeferred(item) && this.store.state.queue.get(id) === item;
     if (isUnsent) return [id, previousItem ?? null];
     if (previousRecord) return [id, { change: buildSaveChange(collection, previousRecord) }];
     return [id, { change: { type: 'delete', collection, id } }];
   }
 
-  private scheduleRelease(steps: readonly UndoStep[]): void {
+  private scheduleDeferralEnd(steps: readonly UndoStep[]): void {
     if (steps.length === 0) return;
     const cancelTimer = this.platform.setTimer(() => {
-      this.holdTimers.delete(cancelTimer);
-      for (const { item } of steps) this.heldSteps.delete(item);
+      this.deferralTimers.delete(cancelTimer);
+      for (const { item } of steps) this.deferredSteps.delete(item);
       this.requestSync();
-    }, HOLD_DURATION_MS);
-    this.holdTimers.add(cancelTimer);
+    }, DEFERRAL_DURATION_MS);
+    this.deferralTimers.add(cancelTimer);
   }
 }

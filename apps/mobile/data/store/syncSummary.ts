@@ -34,7 +34,7 @@ export function summarizeQueue(queue: Queue): QueueSummary {
   const failedChanges: FailedChange[] = [];
   let unsyncedCount = 0;
   queue.forEach(({ change, failure }, id) => {
-    // The user did not enter a badge, so it is not one of her unsynced entries.
+    // The user did not enter a badge, so it does not count as an unsynced entry.
     if (change.collection === 'badges') return;
     unsyncedCount += 1;
     if (!failure) return;

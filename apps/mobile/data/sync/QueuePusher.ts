@@ -15,7 +15,7 @@ interface QueuePusherOptions {
   api: DiaryApi;
   store: DiaryStore;
   uploader: PhotoUploader;
-  isHeld(item: QueueItem): boolean;
+  isDeferred(item: QueueItem): boolean;
 }
 
 export class QueuePusher {
@@ -60,7 +60,7 @@ export class QueuePusher {
     return (
       this.isCurrent(item) &&
       !item.failure &&
-      !this.options.isHeld(item) &&
+      !this.options.isDeferred(item) &&
       !hasUnsentParent(this.options.store, item.change) &&
       !isBlockedByCascade(this.options.store, item.change)
     );

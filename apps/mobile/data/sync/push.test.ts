@@ -65,7 +65,7 @@ describe('push', () => {
     expect(phone.queue.size).toBe(0);
   });
 
-  it('holds a record back while its parent has not reached the server', async () => {
+  it('defers a record while its parent has not reached the server', async () => {
     const { api, phone } = await startSyncedPhone();
     const batch = buildMilkBatch();
     const bottle = buildBottleFeed({ batchId: batch.id });

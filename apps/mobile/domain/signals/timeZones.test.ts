@@ -4,11 +4,7 @@
  */
 import { buildBaby, buildMeal, buildOtherFactor, buildSymptom } from '@/testing/factories';
 import { computeDairyStat, computeTestInsights, DAIRY_ID } from '@/testing/signalFactories';
-import { setTimeZone } from '@/testing/timeZone';
-
-function toTimestamp(localTime) {
-  return new Date(localTime).toISOString();
-}
+import { setTimeZone, toTimestamp } from '@/testing/timeZone';
 
 function buildLocalMeal(localTime, triggerIds = [DAIRY_ID]) {
   return buildMeal({ eatenAt: toTimestamp(localTime), triggerIds });

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { fillSymptom } from '@/testing/editorSteps';
 import { buildMeal, buildSymptom } from '@/testing/factories';
 import { pressByRole, renderApp } from '@/testing/renderApp';
 
 async function logFirstSymptom(typeLabel = 'Gas') {
   const app = await renderApp({ route: '/symptom' });
-  await pressByRole('radio', typeLabel);
-  await pressByRole('radio', '2, Mild');
+  await fillSymptom(typeLabel);
   await pressByRole('button', 'Save for Nora');
   return app;
 }

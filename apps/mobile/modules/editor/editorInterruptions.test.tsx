@@ -1,17 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
+import { fillSymptom } from '@/testing/editorSteps';
 import { buildSymptom } from '@/testing/factories';
 import { pressByRole, renderApp } from '@/testing/renderApp';
 
-async function fillSymptom() {
+async function openFilledEditor() {
   await pressByRole('button', 'Symptom');
-  await pressByRole('radio', 'Gas');
-  await pressByRole('radio', /^2/);
+  await fillSymptom();
 }
 
 async function saveSymptomWithRevokedToken() {
   const app = await renderApp({ isOffline: true });
-  await fillSymptom();
+  await openFilledEditor();
   await pressByRole('button', 'Save for Nora');
   app.api.revokeTokens();
   await app.goOnline();
@@ -20,7 +20,7 @@ async function saveSymptomWithRevokedToken() {
 describe('a 401', () => {
   it('reports that a changed form was not saved', async () => {
     const app = await renderApp();
-    await fillSymptom();
+    await openFilledEditor();
     app.api.revokeTokens();
 
     await app.goOnline();

@@ -11,18 +11,18 @@ import {
   buildSymptom,
   buildTrigger,
 } from '@/testing/factories';
-import { setTimeZone } from '@/testing/timeZone';
+import { setTimeZone, toTimestamp } from '@/testing/timeZone';
 
 import { groupByDay } from './groupByDay';
 import { EMPTY_FILTER, searchEntries } from './searchEntries';
 
-function search(records, filter = {}, limit = 100) {
+function searchDiary(records, filter = {}, limit = 100) {
   const diary = buildDiary(records);
   return searchEntries(diary, new Map(), { ...EMPTY_FILTER, ...filter }, limit);
 }
 
-const findRecords = (...parameters) => search(...parameters).map(({ record }) => record);
-const buildMealAt = (localTime) => buildMeal({ eatenAt: new Date(localTime).toISOString() });
+const findRecords = (...parameters) => searchDiary(...parameters).map(({ record }) => record);
+const buildMealAt = (localTime) => buildMeal({ eatenAt: toTimestamp(localTime) });
 
 describe('the query', () => {
   const oats = buildTrigger({ name: 'Oats' });
@@ -117,7 +117,7 @@ it('returns the newest entries of all types up to the limit', () => {
 it('groups late evenings around a short day into three days', () => {
   const meals = ['2027-03-13T23:30', '2027-03-14T23:30', '2027-03-15T23:30'].map(buildMealAt);
 
-  const dates = groupByDay(search({ meals })).filter((item) => typeof item === 'string');
+  const dates = groupByDay(searchDiary({ meals })).filter((item) => typeof item === 'string');
 
   expect(dates).toEqual(['2027-03-15', '2027-03-14', '2027-03-13']);
 });

@@ -3,16 +3,12 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { BRAND_MAX_LENGTH } from '@/domain/limits';
 import { BUILT_IN_TRIGGER_BY_CODE } from '@/domain/triggers';
 import * as chipModule from '@/shared/components/Chip';
+import { saveMeal } from '@/testing/editorSteps';
 import { buildFood, NOW } from '@/testing/factories';
 import { fillTextBox } from '@/testing/fillTextBox';
 import { fillPicker, pressByRole, renderApp } from '@/testing/renderApp';
 
 const { dairy, egg, gluten, soy } = BUILT_IN_TRIGGER_BY_CODE;
-
-async function saveMeal(app) {
-  await pressByRole('button', 'Save meal');
-  return app.getDiary().meals.at(-1);
-}
 
 describe('a new meal', () => {
   it('is complete with a meal name and two tags', async () => {

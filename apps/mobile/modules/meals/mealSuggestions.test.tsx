@@ -1,17 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { BUILT_IN_TRIGGER_BY_CODE } from '@/domain/triggers';
+import { saveMeal } from '@/testing/editorSteps';
 import { buildFood, buildMeal, NOW } from '@/testing/factories';
 import { fillTextBox } from '@/testing/fillTextBox';
 import { pressByRole, renderApp } from '@/testing/renderApp';
 
 const { dairy, soy } = BUILT_IN_TRIGGER_BY_CODE;
 const YESTERDAY = '2027-01-11T12:00:00.000Z';
-
-async function saveMeal(app) {
-  await pressByRole('button', 'Save meal');
-  return app.getDiary().meals.at(-1);
-}
 
 describe('suggestions', () => {
   const ravioli = buildFood({ name: 'Ravioli', brand: 'Rana', triggerIds: [soy.id] });

@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { BUILT_IN_TRIGGER_BY_CODE } from '@/domain/triggers';
+import { saveMeal } from '@/testing/editorSteps';
 import { buildFood, buildMeal, buildTrigger } from '@/testing/factories';
 import { fillTextBox } from '@/testing/fillTextBox';
 import { pressByRole, renderApp } from '@/testing/renderApp';
@@ -14,11 +15,6 @@ function renderSavedMeal(meal, { triggers = [], ...options } = {}) {
     records: { meals: [meal], triggers },
     ...options,
   });
-}
-
-async function saveMeal(app) {
-  await pressByRole('button', 'Save meal');
-  return app.getDiary().meals.at(-1);
 }
 
 describe('a saved meal', () => {

@@ -1,15 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildSaveChange } from '@/domain/changes';
 import { buildMeal, buildSymptom } from '@/testing/factories';
-import { pressByRole, renderApp } from '@/testing/renderApp';
-import { flushPromises } from '@/testing/testPhone';
+import { pressByRole, renderApp, runAndFlush } from '@/testing/renderApp';
 
 function applyChanges(app, changes) {
-  return act(async () => {
-    await app.phone.app.diary.applyChanges(changes);
-    await flushPromises();
-  });
+  return runAndFlush(() => app.phone.app.diary.applyChanges(changes));
 }
 
 describe('Settings', () => {

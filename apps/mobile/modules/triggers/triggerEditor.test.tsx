@@ -3,8 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as backTagging from '@/domain/backTagging';
 import { BUILT_IN_TRIGGER_BY_CODE } from '@/domain/triggers';
 import { buildMeal, buildTrigger } from '@/testing/factories';
-import { pressByRole, renderApp } from '@/testing/renderApp';
-import { flushPromises } from '@/testing/testPhone';
+import { pressByRole, renderApp, runAndFlush } from '@/testing/renderApp';
 import { buildOatPorridgeRecords } from '@/testing/triggerFactories';
 
 async function openNewTrigger(options) {
@@ -24,10 +23,7 @@ async function typeKeywords(text) {
 
 /** Unlike `pressByRole`, runs no query first, during which the search's debounce could elapse. */
 function pressElement(element) {
-  return act(async () => {
-    fireEvent.press(element);
-    await flushPromises();
-  });
+  return runAndFlush(() => fireEvent.press(element));
 }
 
 function listTaggedMealNames(app) {
@@ -35,7 +31,7 @@ function listTaggedMealNames(app) {
   return meals.map(({ name }) => name);
 }
 
-describe('name and look', () => {
+describe('name and appearance', () => {
   it('saves the trimmed name, the icon and the color', async () => {
     const app = await openNewTrigger();
     await typeText('Trigger name', ' Kiwi ');

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useColors } from '@/shared/theme/ThemeScope';
 
 /** Below this height the view is opaque. */
-const MAX_FADE_HEIGHT = 48;
+const MAX_FADE_HEIGHT_PX = 48;
 
 interface ScrollFadeProps {
   height: number;
@@ -18,7 +18,7 @@ export function ScrollFade({ height, bottom }: ScrollFadeProps): ReactNode {
   return (
     <LinearGradient
       colors={[`${surface}00`, surface]}
-      locations={[0, Math.min(1, MAX_FADE_HEIGHT / height)]}
+      locations={[0, Math.min(1, MAX_FADE_HEIGHT_PX / height)]}
       pointerEvents="none"
       style={{ position: 'absolute', left: 0, right: 0, bottom, height }}
     />

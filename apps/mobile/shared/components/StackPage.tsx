@@ -7,7 +7,7 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ScrollFade } from './ScrollFade';
 
 /** Leaves room under the focused field for its error or its suggestions. */
-const FOCUSED_FIELD_MARGIN = 80;
+const FOCUSED_FIELD_MARGIN_PX = 80;
 
 interface StackPageProps extends ScreenHeaderProps {
   /** The main action. It stays above the keyboard. */
@@ -31,7 +31,7 @@ export function StackPage({
       <ScreenHeader {...headerProps} />
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+          bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN_PX}
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           contentContainerStyle={{ flexGrow: 1 }}

@@ -2,16 +2,8 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTabBarLayout } from '../hooks/useTabBarLayout';
 import { AppText } from './AppText';
-
-const TAB_BAR_HEIGHT = 72;
-const TAB_BAR_INSET = 14;
-
-/** Where the floating tab bar sits, and the padding that lets content scroll clear of it. */
-export function useTabBarLayout(): { height: number; bottom: number; clearance: number } {
-  const bottom = Math.max(useSafeAreaInsets().bottom - 8, TAB_BAR_INSET);
-  return { height: TAB_BAR_HEIGHT, bottom, clearance: bottom + TAB_BAR_HEIGHT + 32 };
-}
 
 interface TabPageProps {
   title: string;

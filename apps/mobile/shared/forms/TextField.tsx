@@ -14,7 +14,6 @@ interface TextFieldProps<Values extends FieldValues, Output> extends TextBoxProp
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
   annotation?: string;
-  description?: string;
 }
 
 /** A form's text input, with its label above and its error below. */
@@ -22,7 +21,6 @@ export function TextField<Values extends FieldValues, Output>({
   control,
   name,
   annotation,
-  description,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactNode {
   const {
@@ -30,12 +28,7 @@ export function TextField<Values extends FieldValues, Output>({
     fieldState,
   } = useController({ control, name });
   return (
-    <Section
-      title={inputProps.label}
-      annotation={annotation}
-      description={description}
-      error={fieldState.error?.message}
-    >
+    <Section title={inputProps.label} annotation={annotation} error={fieldState.error?.message}>
       <TextBox
         ref={ref}
         value={value}

@@ -5,8 +5,9 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { AppText } from '@/shared/components/AppText';
-import { useTabBarLayout } from '@/shared/components/TabPage';
 import { ThemeScope } from '@/shared/theme/ThemeScope';
+
+import { useTabBarLayout } from '../hooks/useTabBarLayout';
 
 /** Undo can appear under the finger, where the second half of a double tap would press it. */
 const DOUBLE_TAP_INTERVAL_MS = 400;

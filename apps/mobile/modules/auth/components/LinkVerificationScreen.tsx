@@ -19,22 +19,22 @@ interface LinkResultProps {
 }
 
 function LinkResult({ code, exitPath }: LinkResultProps): ReactNode {
-  const { outcome, accountSwitch, error, retry } = useLinkVerification(code);
+  const { status, accountSwitch, error, retry } = useLinkVerification(code);
   const { account } = useSession();
   const colors = useColors();
   const exitScreen = (): void => router.dismissTo(exitPath);
 
   // Runs again if the stage changes before the router has handled the navigation.
   useEffect(() => {
-    if (outcome === 'signedIn') router.dismissTo(exitPath);
-  }, [outcome, exitPath]);
+    if (status === 'signedIn') router.dismissTo(exitPath);
+  }, [status, exitPath]);
 
   if (error) return <LinkFailure error={error} onRetry={retry} onExit={exitScreen} />;
   if (accountSwitch) {
     const { email, confirm } = accountSwitch;
     return <AccountSwitchPrompt email={email} onConfirm={confirm} onCancel={exitScreen} />;
   }
-  if (account && outcome === 'confirmed') {
+  if (account && status === 'confirmed') {
     return (
       <EmptyState
         pose="celebrating"

@@ -4,7 +4,7 @@ import { View, type LayoutChangeEvent, type ViewStyle } from 'react-native';
 import { Mascot } from '@/shared/components/Mascot';
 import { useThemeName } from '@/shared/theme/ThemeScope';
 
-const DISC_MAX_SIZE = 340;
+const DISC_MAX_SIZE_PX = 340;
 const DISC_OPACITIES = { light: 0.1, dark: 0.05 };
 
 interface DiscProps {
@@ -26,7 +26,7 @@ function Disc({ size, position }: DiscProps): ReactNode {
 export function WelcomeHero(): ReactNode {
   const [size, setSize] = useState(0);
   const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
-    setSize(Math.min(DISC_MAX_SIZE, 0.88 * Math.min(layout.width, layout.height)));
+    setSize(Math.min(DISC_MAX_SIZE_PX, 0.88 * Math.min(layout.width, layout.height)));
   return (
     <View className="min-h-36 grow" onLayout={handleLayout}>
       <Disc size={size * 0.6} position={{ left: -size * 0.24, top: -size * 0.2 }} />

@@ -5,7 +5,7 @@ import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
 
 interface LinkVerification {
   /** `confirmed`: the link was the signed-in user's own. */
-  outcome: 'signedIn' | 'confirmed' | null;
+  status: 'signedIn' | 'confirmed' | null;
   /** Set when the link is another account's. */
   accountSwitch: Omit<AccountSwitch, 'release'> | null;
   error: Error | null;
@@ -16,12 +16,12 @@ interface LinkVerification {
 export function useLinkVerification(code: string): LinkVerification {
   const { session } = useAppData();
   const [wasSignedIn] = useState(useSession().account !== null);
-  const [outcome, setOutcome] = useState<LinkVerification['outcome']>(null);
+  const [status, setStatus] = useState<LinkVerification['status']>(null);
   const [accountSwitch, setAccountSwitch] = useState<AccountSwitch | null>(null);
   const { run, error } = useAsyncAction(async () => {
     const pendingSwitch = await session.verifyLink(code);
     if (pendingSwitch) setAccountSwitch(pendingSwitch);
-    else setOutcome(wasSignedIn ? 'confirmed' : 'signedIn');
+    else setStatus(wasSignedIn ? 'confirmed' : 'signedIn');
   });
 
   const verifyOnMount = useEffectEvent(run);
@@ -30,10 +30,10 @@ export function useLinkVerification(code: string): LinkVerification {
 
   const confirmSwitch = async (): Promise<void> => {
     await accountSwitch?.confirm();
-    setOutcome('signedIn');
+    setStatus('signedIn');
   };
   return {
-    outcome,
+    status,
     accountSwitch: accountSwitch && { email: accountSwitch.email, confirm: confirmSwitch },
     error,
     retry: () => void run(),

@@ -20,7 +20,7 @@ export function BadgeCelebration(): ReactNode {
   const { top } = useSafeAreaInsets();
   const badges = useCollection('badges');
   const [shownCodes, setShownCodes] = useState(() => badges.map(({ code }) => code));
-  // A celebration would be out of place over the advice to contact a clinician, so it waits.
+  // The celebration is deferred while the advice to contact a clinician is on screen.
   const isPaused = usePathname() === '/symptom-advice';
   const newCode = isPaused
     ? undefined

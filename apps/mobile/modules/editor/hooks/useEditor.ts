@@ -56,24 +56,24 @@ export function useEditor<Values extends FieldValues, Output>({
   // The previous entry's Undo would cover this form, where a tap meant for a field presses it.
   useEffect(() => void toast.remove(), []);
 
-  const writeAndLeave = async (
+  const writeAndClose = async (
     changes: Change[],
     message: string,
-    leave: () => void,
+    closeEditor: () => void,
   ): Promise<void> => {
     if (isWritingRef.current) return;
     isWritingRef.current = true;
     Keyboard.dismiss();
     if (await applyChanges(changes, message)) {
       discardGuard.disable();
-      leave();
+      closeEditor();
     } else {
       isWritingRef.current = false;
     }
   };
 
   const saveValues = (values: Output): Promise<void> =>
-    writeAndLeave(buildChanges(values, id), getSavedMessage(values), () => onSaved(values, id));
+    writeAndClose(buildChanges(values, id), getSavedMessage(values), () => onSaved(values, id));
 
   return {
     id,
@@ -87,6 +87,6 @@ export function useEditor<Values extends FieldValues, Output>({
       if (!isWritingRef.current) void form.handleSubmit(saveValues)();
     },
     remove: (changes = [{ type: 'delete', collection, id }]) =>
-      void writeAndLeave(changes, `${noun} deleted`, closeScreen),
+      void writeAndClose(changes, `${noun} deleted`, closeScreen),
   };
 }

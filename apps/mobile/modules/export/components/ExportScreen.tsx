@@ -45,7 +45,7 @@ export function ExportScreen(): ReactNode {
     format,
     setFormat,
     entryCount,
-    rangeProblem,
+    rangeError,
     share,
     isSharing,
     hasFailed,
@@ -62,7 +62,7 @@ export function ExportScreen(): ReactNode {
         label={`Share ${format.toUpperCase()}`}
         glyph={Share}
         isLoading={isSharing}
-        isDisabled={rangeProblem !== undefined}
+        isDisabled={rangeError !== undefined}
         onPress={plan === 'free' ? () => setIsUpgradeOpen(true) : share}
       />
     </>
@@ -76,7 +76,7 @@ export function ExportScreen(): ReactNode {
         message="Share the diary with your baby’s care provider."
       />
       <BabyField control={control} name="babyId" />
-      <RangeField range={range} onChange={setRange} error={rangeProblem} />
+      <RangeField range={range} onChange={setRange} error={rangeError} />
       <Section title="Format">
         <RowGroup>
           {FORMAT_OPTIONS.map(({ value, title, subtitle, glyph, tone }) => (

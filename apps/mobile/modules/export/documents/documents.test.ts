@@ -18,6 +18,7 @@ import {
   buildSymptom,
   buildTrigger,
 } from '@/testing/factories';
+import { toTimestamp } from '@/testing/timeZone';
 
 import { buildCsv } from './csv';
 import { buildPdfHtml } from './pdf';
@@ -30,8 +31,6 @@ jest.mock('expo-localization', () => ({
 
 const RANGE = { startDate: '2026-12-14', endDate: '2027-01-12' };
 const DAIRY_ID = BUILT_IN_TRIGGER_BY_CODE.dairy.id;
-
-const toTimestamp = (localTime) => new Date(localTime).toISOString();
 
 function createReport(records, range = RANGE) {
   const diary = buildDiary(records);

@@ -31,7 +31,7 @@ interface Export {
   setFormat: (format: ExportFormat) => void;
   entryCount: number;
   /** Why the chosen range cannot be exported. */
-  rangeProblem: string | undefined;
+  rangeError: string | undefined;
   share: () => void;
   isSharing: boolean;
   hasFailed: boolean;
@@ -41,7 +41,7 @@ function countEntries({ entries, factors }: Report): number {
   return entries.length + factors.length;
 }
 
-function findRangeProblem(report: Report, format: ExportFormat): string | undefined {
+function findRangeError(report: Report, format: ExportFormat): string | undefined {
   if (countEntries(report) === 0) return 'Nothing was logged on these days. Choose other dates.';
   if (format === 'pdf' && report.dayCount > PDF_MAX_DAY_COUNT) {
     return 'A PDF covers up to one year. Choose fewer days, or CSV.';
@@ -96,7 +96,7 @@ export function useExport(): Export {
     format,
     setFormat,
     entryCount: report ? countEntries(report) : 0,
-    rangeProblem: report && findRangeProblem(report, format),
+    rangeError: report && findRangeError(report, format),
     share: () => void sharing.run(),
     isSharing: sharing.isPending,
     hasFailed: sharing.error !== null,

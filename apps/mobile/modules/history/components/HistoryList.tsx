@@ -7,9 +7,9 @@ import { EntryRow } from '@/modules/timeline';
 import { AppText } from '@/shared/components/AppText';
 import { Button } from '@/shared/components/Button';
 import { EmptyState } from '@/shared/components/EmptyState';
-import { useTabBarLayout } from '@/shared/components/TabPage';
 import { formatDay } from '@/shared/format/dates';
 import { useNow } from '@/shared/hooks/useNow';
+import { useTabBarLayout } from '@/shared/hooks/useTabBarLayout';
 
 import type { HistoryItem } from '../groupByDay';
 import { EMPTY_FILTER, type HistoryFilter } from '../searchEntries';

@@ -10,7 +10,7 @@ interface AccountActionsProps {
   onSignOut: () => void;
 }
 
-/** Settings needs a baby, and nobody should have to invent one to leave. */
+/** Sign-out and account deletion for a user who has no baby yet, and so cannot open Settings. */
 export function AccountActions({ onSignOut }: AccountActionsProps): ReactNode {
   const { email } = useAccount();
   return (

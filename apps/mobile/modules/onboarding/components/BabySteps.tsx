@@ -14,7 +14,7 @@ import { TextField } from '@/shared/forms/TextField';
 import type { OnboardingControl } from '../hooks/useOnboarding';
 
 /** On a shorter screen, the footer would cut the illustration off. */
-const ILLUSTRATION_MIN_WINDOW_HEIGHT = 720;
+const ILLUSTRATION_MIN_WINDOW_HEIGHT_PX = 720;
 
 interface StepProps {
   control: OnboardingControl;
@@ -30,7 +30,7 @@ interface StepIllustrationProps {
 
 function StepIllustration({ pose }: StepIllustrationProps): ReactNode {
   const { height } = useWindowDimensions();
-  if (height < ILLUSTRATION_MIN_WINDOW_HEIGHT) return null;
+  if (height < ILLUSTRATION_MIN_WINDOW_HEIGHT_PX) return null;
   return (
     <View className="grow items-center justify-center">
       <MascotDisc pose={pose} size={168} />

@@ -15,16 +15,16 @@ import {
 } from '@/shared/forms/babySchemas';
 import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
 
-interface Answers {
+interface OnboardingFormValues {
   name: string;
   birthDate: CalendarDate | null;
   feedingMode: FeedingMode | null;
   isDisclaimerAccepted: boolean;
 }
 
-/** Each step asks for one answer. */
-export type Step = keyof Answers;
-export type OnboardingControl = Control<Answers>;
+/** Each step edits one field. */
+export type Step = keyof OnboardingFormValues;
+export type OnboardingControl = Control<OnboardingFormValues>;
 
 const BABY_STEPS: Step[] = ['name', 'birthDate', 'feedingMode'];
 
@@ -58,7 +58,7 @@ export function useOnboarding(hasBaby: boolean): Onboarding {
     birthDate: buildBirthDateSchema(clock),
     feedingMode: feedingModeSchema,
   });
-  const form = useForm<Answers>({
+  const form = useForm<OnboardingFormValues>({
     resolver: zodResolver(
       babySchema.extend({ isDisclaimerAccepted: disclaimerSchema }),
       undefined,
@@ -70,7 +70,7 @@ export function useOnboarding(hasBaby: boolean): Onboarding {
     defaultValues: { name: '', birthDate: null, feedingMode: null, isDisclaimerAccepted: false },
   });
 
-  const saveAnswers = async (): Promise<void> => {
+  const saveFormValues = async (): Promise<void> => {
     if (!disclaimerAcceptedAt) await session.acceptDisclaimer();
     if (hasBaby) return;
     const { name, birthDate, feedingMode } = babySchema.parse(form.getValues());
@@ -82,7 +82,7 @@ export function useOnboarding(hasBaby: boolean): Onboarding {
   const submission = useAsyncAction(async () => {
     if (!(await form.trigger(step))) return;
     if (stepIndex < steps.length - 1) setStepIndex(stepIndex + 1);
-    else await saveAnswers();
+    else await saveFormValues();
   });
 
   useFocusEffect(

@@ -7,7 +7,7 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import { StackPage } from '@/shared/components/StackPage';
 
 import type { LabelReading } from '../hooks/useLabelReading';
-import { ReadingProblem } from './ReadingProblem';
+import { ReadingErrorNotice } from './ReadingErrorNotice';
 import { Viewfinder } from './Viewfinder';
 
 const NO_CAMERA_TEXTS = {
@@ -67,7 +67,7 @@ export function CaptureView({ reading, onClose }: CaptureViewProps): ReactNode {
   );
   return (
     <StackPage title="Scan label" exitKind="close" onExit={onClose} footer={footer}>
-      <ReadingProblem problem={reading.problem} />
+      <ReadingErrorNotice errorCode={reading.errorCode} />
       <EmptyState pose="camera" {...NO_CAMERA_TEXTS[isDenied ? 'denied' : 'failed']} />
     </StackPage>
   );

@@ -13,7 +13,7 @@ import { PALETTES } from '@/shared/theme/palettes';
 import { ThemeScope } from '@/shared/theme/ThemeScope';
 
 import type { LabelReading } from '../hooks/useLabelReading';
-import { ReadingProblem } from './ReadingProblem';
+import { ReadingErrorNotice } from './ReadingErrorNotice';
 
 interface ShutterProps {
   isDisabled: boolean;
@@ -78,7 +78,7 @@ export function Viewfinder({
       >
         <IconButton glyph={X} label="Close scanner" onPress={onClose} />
         <View className="mx-4 flex-1 rounded-panel border-[3px] border-white" />
-        <ReadingProblem problem={reading.problem} />
+        <ReadingErrorNotice errorCode={reading.errorCode} />
         <View aria-live="polite" className="self-center rounded-full bg-background px-4 py-2">
           <AppText variant="control" className="text-center">
             {reading.isReading

@@ -12,7 +12,7 @@ export interface LabelReading {
   /** Null until a photo has been read. */
   text: string | null;
   isReading: boolean;
-  problem: 'unreadable' | 'libraryDenied' | null;
+  errorCode: 'unreadable' | 'libraryDenied' | null;
   readCapture: (capture: () => Promise<string | undefined>) => void;
   readFromLibrary: () => void;
   reset: () => void;
@@ -21,10 +21,10 @@ export interface LabelReading {
 export function useLabelReading(): LabelReading {
   const { photoFiles, textRecognition } = useServices();
   const [text, setText] = useState<string | null>(null);
-  const [problem, setProblem] = useState<LabelReading['problem']>(null);
+  const [errorCode, setErrorCode] = useState<LabelReading['errorCode']>(null);
 
   const reading = useAsyncAction(async (getUri: () => Promise<string | undefined>) => {
-    setProblem(null);
+    setErrorCode(null);
     const uri = await getUri();
     if (!uri) return;
     const lines = await convertToJpeg(uri, LABEL_MAX_SIDE_PX)
@@ -32,19 +32,19 @@ export function useLabelReading(): LabelReading {
       .finally(() => photoFiles.deleteCachedImages());
     const labelText = lines.join('\n').trim();
     if (labelText) setText(labelText);
-    else setProblem('unreadable');
+    else setErrorCode('unreadable');
   });
 
   const pickFromLibrary = async (): Promise<string | undefined> => {
     const uris = await pickImages('library', 1);
-    if (!uris) setProblem('libraryDenied');
+    if (!uris) setErrorCode('libraryDenied');
     return uris?.[0];
   };
 
   return {
     text,
     isReading: reading.isPending,
-    problem: reading.error ? 'unreadable' : problem,
+    errorCode: reading.error ? 'unreadable' : errorCode,
     readCapture: (capture) => void reading.run(capture),
     readFromLibrary: () => void reading.run(pickFromLibrary),
     reset: () => setText(null),

@@ -12,7 +12,7 @@ import { RowGroup } from '@/shared/components/RowGroup';
 import { Section } from '@/shared/components/Section';
 
 import { describeSync } from '../syncText';
-import { ROW_ICON_SIZE, SettingsRow } from './SettingsRow';
+import { ROW_ICON_SIZE_PX, SettingsRow } from './SettingsRow';
 
 interface AccountSectionProps {
   onSignOut: () => void;
@@ -40,13 +40,13 @@ export function AccountSection({ onSignOut }: AccountSectionProps): ReactNode {
         />
         <ListRow
           title="Sign out"
-          leading={<IconTile glyph={LogOut} tone="slate" size={ROW_ICON_SIZE} />}
+          leading={<IconTile glyph={LogOut} tone="slate" size={ROW_ICON_SIZE_PX} />}
           onPress={onSignOut}
         />
         <ListRow
           title="Delete account"
           titleColor="rose"
-          leading={<IconTile glyph={Trash2} tone="rose" size={ROW_ICON_SIZE} />}
+          leading={<IconTile glyph={Trash2} tone="rose" size={ROW_ICON_SIZE_PX} />}
           onPress={() => router.navigate('/delete-account')}
         />
       </RowGroup>

@@ -9,7 +9,7 @@ import { ListRow } from '@/shared/components/ListRow';
 import { Tag } from '@/shared/components/Tag';
 import type { Glyph } from '@/shared/icons/types';
 
-export const ROW_ICON_SIZE = 36;
+export const ROW_ICON_SIZE_PX = 36;
 
 interface SettingsRowProps {
   title: string;
@@ -38,7 +38,7 @@ export function SettingsRow({
     <ListRow
       title={title}
       subtitle={subtitle}
-      leading={<IconTile glyph={glyph} tone={tone} size={ROW_ICON_SIZE} />}
+      leading={<IconTile glyph={glyph} tone={tone} size={ROW_ICON_SIZE_PX} />}
       trailing={lockTag}
       onPress={onLockedPress ?? (() => router.navigate(path))}
     />

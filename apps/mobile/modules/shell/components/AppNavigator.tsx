@@ -9,7 +9,6 @@ const EDITOR_PATHS = [
   '/trigger',
   '/favorite',
   '/baby',
-  '/scanner',
 ];
 
 // Editors are cards that slide up, not native modals: iOS draws a modal above the toast.

@@ -12,7 +12,7 @@ import { QuickAddSheet } from '@/modules/today';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { ScrollFade } from '@/shared/components/ScrollFade';
-import { useTabBarLayout } from '@/shared/components/TabPage';
+import { useTabBarLayout } from '@/shared/hooks/useTabBarLayout';
 import type { Glyph } from '@/shared/icons/types';
 
 interface Tab {

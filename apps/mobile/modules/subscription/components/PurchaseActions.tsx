@@ -14,23 +14,23 @@ interface PurchaseActionsProps {
 }
 
 function getNoticeKind(purchase: Purchase, isPro: boolean): PurchaseNoticeKind | null {
-  const { outcome, hasPendingReceipt, runningAction } = purchase;
-  if (outcome === 'verified') return isPro ? 'active' : 'expired';
+  const { purchaseStatus, hasPendingReceipt, runningAction } = purchase;
+  if (purchaseStatus === 'verified') return isPro ? 'active' : 'expired';
   // The sync loop also retries a pending receipt, which makes an earlier failure obsolete.
-  if (isPro && !hasPendingReceipt && outcome === 'unverified') return 'active';
-  if (outcome !== null || !hasPendingReceipt || isPro) return outcome;
+  if (isPro && !hasPendingReceipt && purchaseStatus === 'unverified') return 'active';
+  if (purchaseStatus !== null || !hasPendingReceipt || isPro) return purchaseStatus;
   return runningAction ? 'verifying' : 'unverified';
 }
 
 export function PurchaseActions({ children }: PurchaseActionsProps): ReactNode {
   const isPro = usePlan() === 'pro';
   const purchase = usePurchase();
-  const { runningAction, outcome, hasPendingReceipt, runAction } = purchase;
+  const { runningAction, purchaseStatus, hasPendingReceipt, runAction } = purchase;
   const noticeKind = getNoticeKind(purchase, isPro);
   const canRetry =
     !isPro && hasPendingReceipt && (runningAction === null || runningAction === 'retry');
   // A second purchase is offered only after the server has refused the pending receipt.
-  const canPurchase = !isPro && (!canRetry || outcome === 'refused');
+  const canPurchase = !isPro && (!canRetry || purchaseStatus === 'refused');
 
   return (
     <View className="gap-2">

@@ -13,7 +13,7 @@ import { PRO_FEATURES, type ProFeature } from '../proFeatures';
 import { PurchaseActions } from './PurchaseActions';
 
 /** In a shorter window, the feature list would push the purchase button out of view. */
-const FEATURE_LIST_MIN_WINDOW_HEIGHT = 660;
+const FEATURE_LIST_MIN_WINDOW_HEIGHT_PX = 660;
 
 interface UpgradeSheetProps {
   feature: ProFeature;
@@ -39,7 +39,7 @@ export function UpgradeSheet({ feature, onClose }: UpgradeSheetProps): ReactNode
       ) : (
         <>
           <EmptyState size="small" {...PRO_FEATURES[feature].upgradePrompt} />
-          {height / fontScale >= FEATURE_LIST_MIN_WINDOW_HEIGHT && (
+          {height / fontScale >= FEATURE_LIST_MIN_WINDOW_HEIGHT_PX && (
             <Card variant="filled" className="gap-2">
               {Object.values(PRO_FEATURES).map(({ name, glyph, tone }) => (
                 <View key={name} className="flex-row items-center gap-3">

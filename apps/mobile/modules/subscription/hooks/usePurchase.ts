@@ -6,13 +6,13 @@ import { useAsyncAction } from '@/shared/hooks/useAsyncAction';
 
 type PurchaseAction = 'purchase' | 'restore' | 'retry';
 
-export type PurchaseOutcome =
+export type PurchaseStatus =
   'verified' | 'refused' | 'unverified' | 'nothingToRestore' | 'storeFailed';
 
 export interface Purchase {
   runningAction: PurchaseAction | null;
   /** The result of the last action. Null after a cancelled purchase. */
-  outcome: PurchaseOutcome | null;
+  purchaseStatus: PurchaseStatus | null;
   hasPendingReceipt: boolean;
   runAction: (action: PurchaseAction) => void;
 }
@@ -23,9 +23,9 @@ export function usePurchase(): Purchase {
   const { session } = useAppData();
   const { pendingReceipt } = useSession();
   const [runningAction, setRunningAction] = useState<PurchaseAction | null>(null);
-  const [outcome, setOutcome] = useState<PurchaseOutcome | null>(null);
+  const [purchaseStatus, setPurchaseStatus] = useState<PurchaseStatus | null>(null);
 
-  const verifyReceipt = async (receipt: string): Promise<PurchaseOutcome> => {
+  const verifyReceipt = async (receipt: string): Promise<PurchaseStatus> => {
     try {
       await session.verifyReceipt(receipt);
       return 'verified';
@@ -34,7 +34,7 @@ export function usePurchase(): Purchase {
     }
   };
 
-  const resolveOutcome = async (action: PurchaseAction): Promise<PurchaseOutcome | null> => {
+  const performAction = async (action: PurchaseAction): Promise<PurchaseStatus | null> => {
     try {
       const receipt = action === 'retry' ? pendingReceipt : await billing[action]();
       if (receipt !== null) return await verifyReceipt(receipt);
@@ -46,14 +46,14 @@ export function usePurchase(): Purchase {
 
   const { run } = useAsyncAction(async (action: PurchaseAction) => {
     setRunningAction(action);
-    setOutcome(null);
-    setOutcome(await resolveOutcome(action));
+    setPurchaseStatus(null);
+    setPurchaseStatus(await performAction(action));
     setRunningAction(null);
   });
 
   return {
     runningAction,
-    outcome,
+    purchaseStatus,
     hasPendingReceipt: pendingReceipt !== null,
     runAction: (action) => void run(action),
   };

@@ -12,7 +12,7 @@ import { useUsableTriggers } from '../hooks/useUsableTriggers';
 import { getTriggerDetailsHref } from '../triggerRoutes';
 import { BackTagCard } from './BackTagCard';
 import { KeywordsField } from './KeywordsField';
-import { LookField } from './LookField';
+import { AppearanceField } from './AppearanceField';
 import { NameField } from './NameField';
 import { PresetPicker } from './PresetPicker';
 
@@ -31,7 +31,7 @@ function TriggerEditor({ trigger }: TriggerEditorProps): ReactNode {
     >
       <NameField form={form} triggerId={editor.id} getDuplicateOffer={getDuplicateOffer} />
       {editor.isNew && <PresetPicker form={form} />}
-      <LookField form={form} />
+      <AppearanceField form={form} />
       <KeywordsField form={form} />
       <BackTagCard {...backTagging} />
     </EditorScreen>

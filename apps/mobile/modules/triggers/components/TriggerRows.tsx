@@ -16,7 +16,7 @@ import { getTriggerDetailsHref } from '../triggerRoutes';
 import { formatUseCount } from '../triggerText';
 
 /** Below this width, divided by the font scale, a signal leaves too little room for the name. */
-const TRAILING_SIGNAL_MIN_WIDTH = 360;
+const TRAILING_SIGNAL_MIN_WIDTH_PX = 360;
 
 interface TriggerRowsProps {
   triggers: readonly Trigger[];
@@ -26,7 +26,7 @@ interface TriggerRowsProps {
 
 export function TriggerRows({ triggers, usage, isLocked = false }: TriggerRowsProps): ReactNode {
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < TRAILING_SIGNAL_MIN_WIDTH;
+  const isNarrow = width / fontScale < TRAILING_SIGNAL_MIN_WIDTH_PX;
   return (
     <RowGroup>
       {triggers.map((trigger) => {

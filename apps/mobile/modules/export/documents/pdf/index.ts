@@ -4,8 +4,9 @@ import type { VolumeUnit } from '@/domain/volume';
 import { getSignalTime, type Report } from '../report';
 import { buildDiaryTables, buildFactorList } from './diaryTables';
 import { markup } from './html';
+import { METHOD } from './method';
 import { buildOverview } from './overview';
-import { buildSignalOverflow, buildSignalSummary, METHOD } from './signalTable';
+import { buildSignalOverflow, buildSignalSummary } from './signalTable';
 import { STYLES } from './styles';
 import { buildSymptomChart } from './symptomChart';
 

@@ -7,12 +7,12 @@ import { PALETTES } from '@/shared/theme/palettes';
 import type { Report } from '../report';
 import { markup, type Html } from './html';
 
-const WIDTH = 720;
-const AXIS_WIDTH = 22;
-const TOP_MARGIN = 8;
-const PLOT_HEIGHT = 84;
-const BASELINE_Y = TOP_MARGIN + PLOT_HEIGHT;
-const MAX_BAR_WIDTH = 36;
+const CHART_WIDTH_PX = 720;
+const AXIS_WIDTH_PX = 22;
+const TOP_MARGIN_PX = 8;
+const PLOT_HEIGHT_PX = 84;
+const BASELINE_Y_PX = TOP_MARGIN_PX + PLOT_HEIGHT_PX;
+const MAX_BAR_WIDTH_PX = 36;
 const MAX_DATE_LABEL_COUNT = 8;
 const STRONG_MIN_SEVERITY = 4;
 
@@ -51,36 +51,36 @@ function countByDay(report: Report): DayCounts[] {
 
 function buildBar(day: DayCounts, centerX: number, barWidth: number, unitHeight: number): Html {
   const x = centerX - barWidth / 2;
-  let y = BASELINE_Y;
+  let y = BASELINE_Y_PX;
   const segments = SERIES.map(({ key, color }) => {
     const height = day[key] * unitHeight;
     y -= height;
     return markup`<rect x="${x}" y="${y}" width="${barWidth}" height="${height}" fill="${color}"/>`;
   });
-  const loggedMark = markup`<rect x="${x}" y="${BASELINE_Y + 3}" width="${barWidth}" height="3" fill="${colors.primary}"/>`;
+  const loggedMark = markup`<rect x="${x}" y="${BASELINE_Y_PX + 3}" width="${barWidth}" height="3" fill="${colors.primary}"/>`;
   return markup`${segments}${day.isLogged && loggedMark}`;
 }
 
 function buildGridLine(count: number, unitHeight: number): Html {
-  const y = BASELINE_Y - count * unitHeight;
-  return markup`<line x1="${AXIS_WIDTH}" x2="${WIDTH}" y1="${y}" y2="${y}" stroke="${colors.border}"/>
-    <text x="${AXIS_WIDTH - 6}" y="${y + 3}" text-anchor="end">${count}</text>`;
+  const y = BASELINE_Y_PX - count * unitHeight;
+  return markup`<line x1="${AXIS_WIDTH_PX}" x2="${CHART_WIDTH_PX}" y1="${y}" y2="${y}" stroke="${colors.border}"/>
+    <text x="${AXIS_WIDTH_PX - 6}" y="${y + 3}" text-anchor="end">${count}</text>`;
 }
 
 export function buildSymptomChart(report: Report): Html {
   const days = countByDay(report);
   const maxCount = Math.max(1, ...days.map((day) => day.strong + day.mild + day.excluded));
   const middleCount = Math.ceil(maxCount / 2);
-  const unitHeight = PLOT_HEIGHT / (2 * middleCount);
-  const dayWidth = (WIDTH - AXIS_WIDTH) / days.length;
-  const barWidth = Math.min(MAX_BAR_WIDTH, dayWidth * 0.75);
+  const unitHeight = PLOT_HEIGHT_PX / (2 * middleCount);
+  const dayWidth = (CHART_WIDTH_PX - AXIS_WIDTH_PX) / days.length;
+  const barWidth = Math.min(MAX_BAR_WIDTH_PX, dayWidth * 0.75);
   const labelInterval = Math.ceil(days.length / MAX_DATE_LABEL_COUNT);
 
   const columns = days.map((day, index) => {
-    const centerX = AXIS_WIDTH + (index + 0.5) * dayWidth;
+    const centerX = AXIS_WIDTH_PX + (index + 0.5) * dayWidth;
     const label =
       index % labelInterval === 0 &&
-      markup`<text x="${centerX}" y="${BASELINE_Y + 19}" text-anchor="middle">${formatShortDate(addDays(report.range.startDate, index))}</text>`;
+      markup`<text x="${centerX}" y="${BASELINE_Y_PX + 19}" text-anchor="middle">${formatShortDate(addDays(report.range.startDate, index))}</text>`;
     return markup`${buildBar(day, centerX, barWidth, unitHeight)}${label}`;
   });
   const gridLines = [0, middleCount, 2 * middleCount].map((count) =>
@@ -91,6 +91,6 @@ export function buildSymptomChart(report: Report): Html {
   );
 
   return markup`<h2>Symptoms per day</h2>
-    <svg viewBox="0 0 ${WIDTH} ${BASELINE_Y + 24}" width="100%" overflow="visible">${gridLines}${columns}</svg>
+    <svg viewBox="0 0 ${CHART_WIDTH_PX} ${BASELINE_Y_PX + 24}" width="100%" overflow="visible">${gridLines}${columns}</svg>
     <p class="muted">${legend}</p>`;
 }

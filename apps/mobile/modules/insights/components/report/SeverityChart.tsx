@@ -11,10 +11,10 @@ import { useColors } from '@/shared/theme/ThemeScope';
 
 import { findDataRanges } from './dataRanges';
 
-export const SEVERITY_CHART_HEIGHT = 152;
-const PLOT_HEIGHT = 120;
-const Y_AXIS_WIDTH = 18;
-const PLOT_INSET = 18;
+export const SEVERITY_CHART_HEIGHT_PX = 152;
+const PLOT_HEIGHT_PX = 120;
+const Y_AXIS_WIDTH_PX = 18;
+const PLOT_INSET_PX = 18;
 const WEEKS_PER_LABEL = 4;
 
 // The axis starts at an unlabeled 0, because the library clips a point that lies on it.
@@ -27,7 +27,7 @@ interface SeverityChartProps {
 
 export function SeverityChart({ weeks, width }: SeverityChartProps): ReactNode {
   const colors = useColors();
-  const plotWidth = width - Y_AXIS_WIDTH;
+  const plotWidth = width - Y_AXIS_WIDTH_PX;
   const severities = weeks.map((week) => week.meanSeverity);
   // The library drops the whole area fill when one value is missing, so each run of consecutive
   // weeks is its own series. A series draws nothing outside its index range.
@@ -42,9 +42,9 @@ export function SeverityChart({ weeks, width }: SeverityChartProps): ReactNode {
         disableScroll
         animationDuration={0}
         width={plotWidth}
-        height={PLOT_HEIGHT}
-        spacing={(plotWidth - 2 * PLOT_INSET) / (weeks.length - 1)}
-        initialSpacing={PLOT_INSET}
+        height={PLOT_HEIGHT_PX}
+        spacing={(plotWidth - 2 * PLOT_INSET_PX) / (weeks.length - 1)}
+        initialSpacing={PLOT_INSET_PX}
         endSpacing={0}
         maxValue={SEVERITIES.length}
         noOfSections={SEVERITIES.length}
@@ -62,7 +62,7 @@ export function SeverityChart({ weeks, width }: SeverityChartProps): ReactNode {
         dashGap={4}
         xAxisColor={colors.border}
         yAxisThickness={0}
-        yAxisLabelWidth={Y_AXIS_WIDTH}
+        yAxisLabelWidth={Y_AXIS_WIDTH_PX}
         yAxisTextStyle={{ color: colors.textMuted, fontSize: 12, fontFamily: FONT_FAMILIES.medium }}
       />
       <View

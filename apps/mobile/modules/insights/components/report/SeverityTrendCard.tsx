@@ -6,7 +6,7 @@ import { AppText } from '@/shared/components/AppText';
 
 import { summarizeSeverityTrend } from '../../text/trendSummary';
 import { TitledCard } from '../TitledCard';
-import { SEVERITY_CHART_HEIGHT, SeverityChart } from './SeverityChart';
+import { SEVERITY_CHART_HEIGHT_PX, SeverityChart } from './SeverityChart';
 
 interface SeverityTrendCardProps {
   weeks: WeeklySeverity[];
@@ -18,7 +18,7 @@ export function SeverityTrendCard({ weeks }: SeverityTrendCardProps): ReactNode 
     <TitledCard title="Severity trend" annotation="weekly average">
       <View
         aria-hidden
-        style={{ height: SEVERITY_CHART_HEIGHT, pointerEvents: 'none' }}
+        style={{ height: SEVERITY_CHART_HEIGHT_PX, pointerEvents: 'none' }}
         onLayout={(event) => setChartWidth(event.nativeEvent.layout.width)}
       >
         {chartWidth > 0 && <SeverityChart weeks={weeks} width={chartWidth} />}

@@ -4,6 +4,7 @@ import { SHORT_DISCLAIMER_TEXT } from '@/shared/diary/labels';
 import { buildBottleEpisodeRecords } from '@/testing/episodeFactories';
 import { pressByRole, renderApp } from '@/testing/renderApp';
 import {
+  buildClearPattern,
   buildComparedDays,
   buildPastMeal,
   buildPastSymptom,
@@ -13,7 +14,6 @@ import {
 
 const renderReport = (records, query = `triggerId=${DAIRY_ID}`) =>
   renderApp({ route: `/report?${query}`, records });
-const buildClearPattern = () => buildComparedDays({ exposed: [8, 10], unexposed: [4, 20] });
 
 describe('Trigger report', () => {
   it('shows the finding with its counts and the disclaimer', async () => {

@@ -11,7 +11,7 @@ import { useColors } from '@/shared/theme/ThemeScope';
 
 import type { TriggerForm } from '../triggerSchema';
 
-interface LookOptionProps {
+interface AppearanceOptionProps {
   label: string;
   /** Undefined for a neutral tile. */
   tone: Tone | undefined;
@@ -21,7 +21,13 @@ interface LookOptionProps {
 }
 
 /** One of seven columns. The padding belongs to the target, so that it stays wide enough to tap. */
-function LookOption({ label, tone, isSelected, onPress, children }: LookOptionProps): ReactNode {
+function AppearanceOption({
+  label,
+  tone,
+  isSelected,
+  onPress,
+  children,
+}: AppearanceOptionProps): ReactNode {
   const colors = useColors();
   const backgroundColor = colors[tone ? getSoftColorName(tone) : 'muted'];
   const borderColor = isSelected && tone ? colors[tone] : backgroundColor;
@@ -43,13 +49,13 @@ function LookOption({ label, tone, isSelected, onPress, children }: LookOptionPr
   );
 }
 
-interface LookFieldProps {
+interface AppearanceFieldProps {
   form: TriggerForm;
 }
 
 const OPTION_GRID_CLASS_NAME = '-mx-1 flex-row flex-wrap max-[339px]:-mx-3';
 
-export function LookField({ form: { control } }: LookFieldProps): ReactNode {
+export function AppearanceField({ form: { control } }: AppearanceFieldProps): ReactNode {
   const colors = useColors();
   const { field: iconField } = useController({ control, name: 'icon' });
   const { field: toneField } = useController({ control, name: 'tone' });
@@ -60,7 +66,7 @@ export function LookField({ form: { control } }: LookFieldProps): ReactNode {
           {CUSTOM_TRIGGER_ICONS.map((icon) => {
             const tone = icon === iconField.value ? toneField.value : undefined;
             return (
-              <LookOption
+              <AppearanceOption
                 key={icon}
                 label={`${icon} icon`}
                 tone={tone}
@@ -68,13 +74,13 @@ export function LookField({ form: { control } }: LookFieldProps): ReactNode {
                 onPress={() => iconField.onChange(icon)}
               >
                 <Icon glyph={TRIGGER_GLYPHS[icon]} color={tone ?? 'textMuted'} />
-              </LookOption>
+              </AppearanceOption>
             );
           })}
         </View>
         <View role="radiogroup" aria-label="Color" className={OPTION_GRID_CLASS_NAME}>
           {TONES.map((tone) => (
-            <LookOption
+            <AppearanceOption
               key={tone}
               label={`${tone} color`}
               tone={tone}
@@ -82,7 +88,7 @@ export function LookField({ form: { control } }: LookFieldProps): ReactNode {
               onPress={() => toneField.onChange(tone)}
             >
               <View className="h-4 w-4 rounded-full" style={{ backgroundColor: colors[tone] }} />
-            </LookOption>
+            </AppearanceOption>
           ))}
         </View>
       </View>

@@ -6,9 +6,9 @@ import { PermissionNotice } from '@/shared/images/PermissionNotice';
 
 import type { LabelReading } from '../hooks/useLabelReading';
 
-export function ReadingProblem({ problem }: Pick<LabelReading, 'problem'>): ReactNode {
-  if (problem === null) return null;
-  if (problem === 'libraryDenied') return <PermissionNotice source="library" />;
+export function ReadingErrorNotice({ errorCode }: Pick<LabelReading, 'errorCode'>): ReactNode {
+  if (errorCode === null) return null;
+  if (errorCode === 'libraryDenied') return <PermissionNotice source="library" />;
   return (
     <Notice
       tone="amber"
