@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createAppData } from '@/data/createAppData';
 import { NOW } from '@/testing/factories';
-import { createMemoryStorage } from '@/testing/seedPhone';
+import { createMemoryStorage } from '@/testing/seedDevice';
 
 import { TOKEN_KEY } from '../../dev/mobile/browser/tokenStorage';
 import { PASSWORD } from './accounts';

@@ -4,8 +4,8 @@ import { addNetworkStateListener } from 'expo-network';
 import { ServicesContext } from '@/services/ServicesContext';
 import { buildId, buildMeal, buildSymptom } from '@/testing/factories';
 import { createFakeApi, EMAIL } from '@/testing/fakeApi';
-import { seedSignedInPhone } from '@/testing/seedPhone';
-import { flushPromises, TestPhone } from '@/testing/testPhone';
+import { seedSignedInDevice } from '@/testing/seedDevice';
+import { flushPromises, TestDevice } from '@/testing/testDevice';
 
 import { DEVICE_PLATFORM } from './devicePlatform';
 import {
@@ -24,11 +24,16 @@ function SessionGate({ children }) {
 
 async function renderOfflineHook(useValue, diary = {}) {
   const api = createFakeApi();
-  const phone = Object.assign(new TestPhone(api), { isOffline: true });
-  await seedSignedInPhone({ api, storage: phone.storage, tokenStorage: phone.tokenStorage, diary });
-  Object.assign(DEVICE_PLATFORM, phone.createPlatform());
+  const device = Object.assign(new TestDevice(api), { isOffline: true });
+  await seedSignedInDevice({
+    api,
+    storage: device.storage,
+    tokenStorage: device.tokenStorage,
+    diary,
+  });
+  Object.assign(DEVICE_PLATFORM, device.createPlatform());
   addNetworkStateListener.mockReturnValue({ remove: jest.fn() });
-  const services = phone.createServices();
+  const services = device.createServices();
   const wrapper = ({ children }) => (
     <ServicesContext value={services}>
       <AppDataProvider>
@@ -38,26 +43,26 @@ async function renderOfflineHook(useValue, diary = {}) {
   );
   const { result } = renderHook(() => ({ appData: useAppData(), value: useValue() }), { wrapper });
   await act(flushPromises);
-  phone.app = result.current.appData;
+  device.app = result.current.appData;
 
   async function reconnect() {
-    phone.isOffline = false;
+    device.isOffline = false;
     await act(() => {
       addNetworkStateListener.mock.lastCall[0]({ isConnected: true });
       return flushPromises();
     });
     await act(flushPromises);
   }
-  return { phone, reconnect, getValue: () => result.current.value };
+  return { device, reconnect, getValue: () => result.current.value };
 }
 
 it('shows a record as pending until the network returns', async () => {
   const meal = buildMeal();
-  const { phone, reconnect, getValue } = await renderOfflineHook(() => [
+  const { device, reconnect, getValue } = await renderOfflineHook(() => [
     useRecord('meals', meal.id),
     useSyncState(meal.id).status,
   ]);
-  await act(() => phone.saveRecord('meals', meal));
+  await act(() => device.saveRecord('meals', meal));
   const offlineValue = getValue();
 
   await reconnect();
@@ -81,9 +86,9 @@ it('loads an unavailable photo when the network returns', async () => {
 });
 
 it('keeps the account for a screen that is still mounted after sign-out', async () => {
-  const { phone, getValue } = await renderOfflineHook(useAccount);
+  const { device, getValue } = await renderOfflineHook(useAccount);
 
-  await act(() => phone.app.session.signOut());
+  await act(() => device.app.session.signOut());
 
   expect(getValue().email).toBe(EMAIL);
 });

@@ -1,13 +1,13 @@
-import { startSyncedPhone } from '@/testing/testPhone';
+import { startSyncedDevice } from '@/testing/testDevice';
 
 it('keeps each updated preference across a restart', async () => {
-  const { phone } = await startSyncedPhone();
-  await phone.app.preferences.update({ theme: 'dark' });
-  await phone.app.preferences.update({ volumeUnit: 'oz' });
+  const { device } = await startSyncedDevice();
+  await device.app.preferences.update({ theme: 'dark' });
+  await device.app.preferences.update({ volumeUnit: 'oz' });
 
-  await phone.restart();
+  await device.restart();
 
-  expect(phone.app.preferences.state.getState()).toEqual({
+  expect(device.app.preferences.state.getState()).toEqual({
     theme: 'dark',
     volumeUnit: 'oz',
     selectedBabyId: null,

@@ -68,7 +68,7 @@ class FakeApi {
   interceptors = new Set();
   WebSocket = createFakeSocketClass(this);
 
-  /** The first user's records. Its `saveRecord` and `deleteRecord` act as another phone. */
+  /** The first user's records. Its `saveRecord` and `deleteRecord` act as another device. */
   get diary() {
     return this.users[0].diary;
   }

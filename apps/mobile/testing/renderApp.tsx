@@ -16,8 +16,8 @@ import { createFakeBilling } from '../../../dev/mobile/fakeBilling';
 import { createFakeTextRecognition } from '../../../dev/mobile/fakeTextRecognition';
 import { NOW } from './factories';
 import { createFakeApi } from './fakeApi';
-import { seedSignedInPhone } from './seedPhone';
-import { flushPromises, TestPhone } from './testPhone';
+import { seedSignedInDevice } from './seedDevice';
+import { flushPromises, TestDevice } from './testDevice';
 
 const { createAppData } = appDataModule;
 const routeContext = getMockContext(path.join(__dirname, '../app'));
@@ -33,8 +33,8 @@ function buildPlanDates(plan, now) {
   };
 }
 
-function createTestServices(phone) {
-  const dataServices = phone.createServices();
+function createTestServices(device) {
+  const dataServices = device.createServices();
   return {
     ...dataServices,
     documentSharing: {
@@ -79,27 +79,27 @@ export async function runAndFlush(action) {
 export async function renderApp(options = {}) {
   const { route = '/', records, plan = 'trial', account = {}, now = NOW, preferences } = options;
   const { api = createFakeApi() } = options;
-  const phone = new TestPhone(api);
-  const services = { ...createTestServices(phone), ...options.services };
+  const device = new TestDevice(api);
+  const services = { ...createTestServices(device), ...options.services };
   const emitAppState = captureListeners(AppState.addEventListener);
   const emitNetworkState = captureListeners(addNetworkStateListener);
-  phone.nowMs = Date.parse(now);
-  phone.isOffline = options.isOffline ?? false;
+  device.nowMs = Date.parse(now);
+  device.isOffline = options.isOffline ?? false;
   api.now = now;
 
   if (account) {
-    await seedSignedInPhone({
+    await seedSignedInDevice({
       api,
-      storage: phone.storage,
-      tokenStorage: phone.tokenStorage,
+      storage: device.storage,
+      tokenStorage: device.tokenStorage,
       diary: records,
       account: { ...buildPlanDates(plan, now), ...account },
       preferences,
     });
   }
   jest.spyOn(appDataModule, 'createAppData').mockImplementation(() => {
-    phone.app = createAppData(services, phone.createPlatform());
-    return phone.app;
+    device.app = createAppData(services, device.createPlatform());
+    return device.app;
   });
 
   render(
@@ -110,15 +110,15 @@ export async function renderApp(options = {}) {
   await runAndFlush(() => undefined);
 
   function setIsOffline(isOffline) {
-    phone.isOffline = isOffline;
+    device.isOffline = isOffline;
     emitNetworkState({ isConnected: !isOffline });
   }
 
   return {
     api,
-    phone,
+    device,
     services,
-    getDiary: () => phone.diary,
+    getDiary: () => device.diary,
     goOffline: () => runAndFlush(() => setIsOffline(true)),
     goOnline: () => runAndFlush(() => setIsOffline(false)),
 
@@ -126,12 +126,12 @@ export async function renderApp(options = {}) {
     setClock: (time) =>
       runAndFlush(() => {
         api.now = new Date(time).toISOString();
-        phone.nowMs = Date.parse(api.now);
+        device.nowMs = Date.parse(api.now);
         emitAppState('active');
       }),
 
     /** Lets Undo expire, after which a deletion reaches the server. */
-    expireUndo: () => runAndFlush(() => phone.expireUndo()),
+    expireUndo: () => runAndFlush(() => device.expireUndo()),
   };
 }
 

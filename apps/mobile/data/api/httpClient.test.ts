@@ -1,7 +1,7 @@
 import { AxiosError } from 'axios';
 
 import { buildMeal } from '@/testing/factories';
-import { startSyncedPhone } from '@/testing/testPhone';
+import { startSyncedDevice } from '@/testing/testDevice';
 
 import { getSyncState } from '../store/syncSummary';
 
@@ -26,14 +26,14 @@ describe('a response from a proxy or a captive portal', () => {
   it.each([PORTAL_PAGE, '', '"OK"', '{"login":"required"}'])(
     'with status 200 and body %j keeps a save pending',
     async (body) => {
-      const { api, phone } = await startSyncedPhone();
+      const { api, device } = await startSyncedDevice();
       const meal = buildMeal();
       respondWithSuccess(api, 'POST /meals', body);
 
-      await phone.saveRecord('meals', meal);
+      await device.saveRecord('meals', meal);
 
-      expect(phone.diary.meals).toEqual([meal]);
-      expect(getSyncState(phone.queue.get(meal.id)).status).toBe('pending');
+      expect(device.diary.meals).toEqual([meal]);
+      expect(getSyncState(device.queue.get(meal.id)).status).toBe('pending');
     },
   );
 
@@ -41,52 +41,52 @@ describe('a response from a proxy or a captive portal', () => {
     'with status 200 and body %j keeps a deletion pending',
     async (body) => {
       const meal = buildMeal();
-      const { api, phone } = await startSyncedPhone({ meals: [meal] });
+      const { api, device } = await startSyncedDevice({ meals: [meal] });
       respondWithSuccess(api, 'DELETE', body);
-      await phone.deleteRecord('meals', meal);
+      await device.deleteRecord('meals', meal);
 
-      await phone.expireUndo();
+      await device.expireUndo();
 
-      expect(getSyncState(phone.queue.get(meal.id)).status).toBe('pending');
+      expect(getSyncState(device.queue.get(meal.id)).status).toBe('pending');
     },
   );
 
   it('with status 200 and an empty body keeps the stored account', async () => {
-    const { api, phone } = await startSyncedPhone();
+    const { api, device } = await startSyncedDevice();
     respondWithSuccess(api, 'POST /auth/refresh', '');
-    await phone.reconnect();
+    await device.reconnect();
 
-    await phone.restart();
+    await device.restart();
 
-    expect(phone.session.status).toBe('signedIn');
+    expect(device.session.status).toBe('signedIn');
   });
 
   it.each([400, 403, 404, 407])('with status %i keeps a save pending', async (status) => {
-    const { api, phone } = await startSyncedPhone();
+    const { api, device } = await startSyncedDevice();
     const meal = buildMeal();
     respondWithErrorPage(api, status);
 
-    await phone.saveRecord('meals', meal);
+    await device.saveRecord('meals', meal);
 
-    expect(getSyncState(phone.queue.get(meal.id)).status).toBe('pending');
+    expect(getSyncState(device.queue.get(meal.id)).status).toBe('pending');
   });
 
   it('with status 401 keeps the user signed in', async () => {
-    const { api, phone } = await startSyncedPhone();
+    const { api, device } = await startSyncedDevice();
     respondWithErrorPage(api, 401);
 
-    await phone.reconnect();
+    await device.reconnect();
 
-    expect(phone.session.status).toBe('signedIn');
+    expect(device.session.status).toBe('signedIn');
   });
 
   it('with status 413 marks a save failed', async () => {
-    const { api, phone } = await startSyncedPhone();
+    const { api, device } = await startSyncedDevice();
     const meal = buildMeal();
     respondWithErrorPage(api, 413);
 
-    await phone.saveRecord('meals', meal);
+    await device.saveRecord('meals', meal);
 
-    expect(getSyncState(phone.queue.get(meal.id)).status).toBe('failed');
+    expect(getSyncState(device.queue.get(meal.id)).status).toBe('failed');
   });
 });

@@ -1,22 +1,22 @@
 import { buildSymptom } from '@/testing/factories';
-import { startOtherPhone, startSyncedPhone } from '@/testing/testPhone';
+import { startOtherDevice, startSyncedDevice } from '@/testing/testDevice';
 
 import { getSyncState } from '../store/syncSummary';
 
-async function saveSymptomWithPhotos(phone, photoCount = 1) {
+async function saveSymptomWithPhotos(device, photoCount = 1) {
   const photoIds = await Promise.all(
-    Array.from({ length: photoCount }, () => phone.app.photos.addPhoto('file:photo.jpg')),
+    Array.from({ length: photoCount }, () => device.app.photos.addPhoto('file:photo.jpg')),
   );
   const symptom = buildSymptom({ photoIds });
-  await phone.saveRecord('symptoms', symptom);
+  await device.saveRecord('symptoms', symptom);
   return symptom;
 }
 
 describe('upload', () => {
   it('sends every photo before its symptom', async () => {
-    const { api, phone } = await startSyncedPhone();
+    const { api, device } = await startSyncedDevice();
 
-    await saveSymptomWithPhotos(phone, 2);
+    await saveSymptomWithPhotos(device, 2);
 
     expect(api.getRequests('POST').map(({ path }) => path)).toEqual([
       '/photos',
@@ -26,53 +26,53 @@ describe('upload', () => {
   });
 
   it('leaves the symptom pending and the file in place until the photo is up', async () => {
-    const { api, phone } = await startSyncedPhone();
+    const { api, device } = await startSyncedDevice();
     api.failRequests('POST /photos');
 
-    const symptom = await saveSymptomWithPhotos(phone);
-    await phone.restart();
+    const symptom = await saveSymptomWithPhotos(device);
+    await device.restart();
 
-    expect(getSyncState(phone.queue.get(symptom.id)).status).toBe('pending');
-    expect([...phone.photoFileIds]).toEqual(symptom.photoIds);
+    expect(getSyncState(device.queue.get(symptom.id)).status).toBe('pending');
+    expect([...device.photoFileIds]).toEqual(symptom.photoIds);
   });
 
   it('is not repeated for a retry or an edit of the symptom', async () => {
-    const { api, phone } = await startSyncedPhone();
+    const { api, device } = await startSyncedDevice();
     api.loseNextResponse('POST /symptoms');
-    const symptom = await saveSymptomWithPhotos(phone);
-    await phone.advanceTime(1000);
+    const symptom = await saveSymptomWithPhotos(device);
+    await device.advanceTime(1000);
 
-    await phone.saveRecord('symptoms', { ...symptom, severity: 5 });
+    await device.saveRecord('symptoms', { ...symptom, severity: 5 });
 
     expect(api.getRequests('POST /photos')).toHaveLength(1);
   });
 
   it('reports a refused photo and keeps the symptom, also after Discard', async () => {
-    const { api, phone } = await startSyncedPhone();
+    const { api, device } = await startSyncedDevice();
     api.failRequests('POST /photos', {
       status: 400,
       code: 'invalid_photo',
       message: 'Not an image.',
     });
-    const symptom = await saveSymptomWithPhotos(phone);
-    const { message } = getSyncState(phone.queue.get(symptom.id));
+    const symptom = await saveSymptomWithPhotos(device);
+    const { message } = getSyncState(device.queue.get(symptom.id));
 
-    await phone.app.diary.discardFailedChange(symptom.id);
+    await device.app.diary.discardFailedChange(symptom.id);
 
     expect(message).toBe('The symptom is saved, but a photo couldn’t be uploaded. Not an image.');
-    expect(phone.diary.symptoms).toEqual([{ ...symptom, photoIds: [] }]);
+    expect(device.diary.symptoms).toEqual([{ ...symptom, photoIds: [] }]);
   });
 
   it('is repeated for a deleted symptom that is saved as new', async () => {
-    const { api, phone } = await startSyncedPhone();
-    const symptom = await saveSymptomWithPhotos(phone);
-    phone.isOffline = true;
-    await phone.saveRecord('symptoms', { ...symptom, severity: 5 });
+    const { api, device } = await startSyncedDevice();
+    const symptom = await saveSymptomWithPhotos(device);
+    device.isOffline = true;
+    await device.saveRecord('symptoms', { ...symptom, severity: 5 });
     api.diary.deleteRecord('symptoms', symptom.id);
-    await phone.reconnect();
+    await device.reconnect();
 
-    await phone.app.diary.saveFailedChangeAsNew(symptom.id);
-    await phone.reconnect();
+    await device.app.diary.saveFailedChangeAsNew(symptom.id);
+    await device.reconnect();
 
     expect(api.diary.getRecords('symptoms')).toMatchObject([{ photoIds: symptom.photoIds }]);
   });
@@ -80,67 +80,67 @@ describe('upload', () => {
 
 describe('local files', () => {
   it('are downloaded on another phone', async () => {
-    const { api, phone } = await startSyncedPhone();
-    const { photoIds } = await saveSymptomWithPhotos(phone);
-    const otherPhone = await startOtherPhone(api);
+    const { api, device } = await startSyncedDevice();
+    const { photoIds } = await saveSymptomWithPhotos(device);
+    const otherDevice = await startOtherDevice(api);
 
-    const uri = await otherPhone.app.photos.loadPhotoUri(photoIds[0]);
+    const uri = await otherDevice.app.photos.loadPhotoUri(photoIds[0]);
 
     expect(uri).toBe(`file:${photoIds[0]}`);
   });
 
   it('are back with their symptom on every phone after Undo', async () => {
-    const { api, phone } = await startSyncedPhone();
-    const symptom = await saveSymptomWithPhotos(phone);
-    const otherPhone = await startOtherPhone(api);
-    const { undo } = await phone.deleteRecord('symptoms', symptom);
+    const { api, device } = await startSyncedDevice();
+    const symptom = await saveSymptomWithPhotos(device);
+    const otherDevice = await startOtherDevice(api);
+    const { undo } = await device.deleteRecord('symptoms', symptom);
 
     await undo();
-    await phone.expireUndo();
+    await device.expireUndo();
 
-    expect(otherPhone.diary.symptoms).toEqual([symptom]);
-    expect([[...phone.photoFileIds], [...api.diary.photoIds]]).toEqual([
+    expect(otherDevice.diary.symptoms).toEqual([symptom]);
+    expect([[...device.photoFileIds], [...api.diary.photoIds]]).toEqual([
       symptom.photoIds,
       symptom.photoIds,
     ]);
   });
 
   it('stay on the server until the Undo of their removal has expired', async () => {
-    const { api, phone } = await startSyncedPhone();
-    const symptom = await saveSymptomWithPhotos(phone);
+    const { api, device } = await startSyncedDevice();
+    const symptom = await saveSymptomWithPhotos(device);
 
-    await phone.saveRecord('symptoms', { ...symptom, photoIds: [] });
+    await device.saveRecord('symptoms', { ...symptom, photoIds: [] });
 
     expect([...api.diary.photoIds]).toEqual(symptom.photoIds);
   });
 
   it('are removed from both phones after their symptom is deleted', async () => {
-    const { api, phone } = await startSyncedPhone();
-    const symptom = await saveSymptomWithPhotos(phone);
-    const otherPhone = await startOtherPhone(api);
-    await otherPhone.app.photos.loadPhotoUri(symptom.photoIds[0]);
-    await phone.deleteRecord('symptoms', symptom);
+    const { api, device } = await startSyncedDevice();
+    const symptom = await saveSymptomWithPhotos(device);
+    const otherDevice = await startOtherDevice(api);
+    await otherDevice.app.photos.loadPhotoUri(symptom.photoIds[0]);
+    await device.deleteRecord('symptoms', symptom);
 
-    await phone.expireUndo();
+    await device.expireUndo();
 
-    expect([...phone.photoFileIds, ...otherPhone.photoFileIds]).toEqual([]);
+    expect([...device.photoFileIds, ...otherDevice.photoFileIds]).toEqual([]);
   });
 
   it('stay while an open editor holds them', async () => {
-    const { phone } = await startSyncedPhone();
-    const photoId = await phone.app.photos.addPhoto('file:photo.jpg');
+    const { device } = await startSyncedDevice();
+    const photoId = await device.app.photos.addPhoto('file:photo.jpg');
 
-    await phone.app.syncNow();
+    await device.app.syncNow();
 
-    expect([...phone.photoFileIds]).toEqual([photoId]);
+    expect([...device.photoFileIds]).toEqual([photoId]);
   });
 
   it('of an editor that was never saved are removed at the next launch', async () => {
-    const { phone } = await startSyncedPhone();
-    await phone.app.photos.addPhoto('file:photo.jpg');
+    const { device } = await startSyncedDevice();
+    await device.app.photos.addPhoto('file:photo.jpg');
 
-    await phone.restart();
+    await device.restart();
 
-    expect([...phone.photoFileIds]).toEqual([]);
+    expect([...device.photoFileIds]).toEqual([]);
   });
 });

@@ -1,17 +1,17 @@
 import { NOW } from '@/testing/factories';
-import { flushPromises, startSyncedPhone } from '@/testing/testPhone';
+import { flushPromises, startSyncedDevice } from '@/testing/testDevice';
 
 const RECEIPT = 'fake-pro:1';
 
 describe('the disclaimer', () => {
   it('is accepted offline, and reaches the server after a restart', async () => {
-    const { api, phone } = await startSyncedPhone({}, { disclaimerAcceptedAt: null });
-    phone.isOffline = true;
-    await phone.app.session.acceptDisclaimer();
-    await phone.restart();
-    const offlineAccount = phone.session.account;
+    const { api, device } = await startSyncedDevice({}, { disclaimerAcceptedAt: null });
+    device.isOffline = true;
+    await device.app.session.acceptDisclaimer();
+    await device.restart();
+    const offlineAccount = device.session.account;
 
-    await phone.reconnect();
+    await device.reconnect();
 
     expect(offlineAccount.disclaimerAcceptedAt).toBe(NOW);
     expect(api.users[0].account.disclaimerAcceptedAt).toBe(NOW);
@@ -20,54 +20,54 @@ describe('the disclaimer', () => {
 
 describe('a receipt', () => {
   it('sets the plan once it is verified', async () => {
-    const { phone } = await startSyncedPhone();
+    const { device } = await startSyncedDevice();
 
-    await phone.app.session.verifyReceipt(RECEIPT);
+    await device.app.session.verifyReceipt(RECEIPT);
 
-    expect(phone.session).toMatchObject({
+    expect(device.session).toMatchObject({
       pendingReceipt: null,
       account: { proExpiresAt: '2027-02-11T15:00:00.000Z' },
     });
   });
 
   it('is kept across a restart when it is refused, with no sync error', async () => {
-    const { phone } = await startSyncedPhone();
-    await expect(phone.app.session.verifyReceipt('forged')).rejects.toMatchObject({
+    const { device } = await startSyncedDevice();
+    await expect(device.app.session.verifyReceipt('forged')).rejects.toMatchObject({
       code: 'receipt_refused',
     });
 
-    await phone.restart();
+    await device.restart();
 
-    expect(phone.session).toMatchObject({
+    expect(device.session).toMatchObject({
       pendingReceipt: 'forged',
       account: { proExpiresAt: null },
     });
-    expect(phone.app.stores.syncActivity.getState().error).toBeNull();
+    expect(device.app.stores.syncActivity.getState().error).toBeNull();
   });
 
   it('is verified on reconnect when the server was unreachable', async () => {
-    const { phone } = await startSyncedPhone();
-    phone.isOffline = true;
-    await expect(phone.app.session.verifyReceipt(RECEIPT)).rejects.toMatchObject({
+    const { device } = await startSyncedDevice();
+    device.isOffline = true;
+    await expect(device.app.session.verifyReceipt(RECEIPT)).rejects.toMatchObject({
       code: 'unreachable',
     });
 
-    await phone.reconnect();
+    await device.reconnect();
 
-    expect(phone.session.account.proExpiresAt).not.toBeNull();
+    expect(device.session.account.proExpiresAt).not.toBeNull();
   });
 
   it('is not undone by an older response that arrives later', async () => {
-    const { api, phone } = await startSyncedPhone();
+    const { api, device } = await startSyncedDevice();
     const sendResponses = api.delayResponses('POST /auth/refresh');
-    const renewing = phone.app.syncNow();
+    const renewing = device.app.syncNow();
     await flushPromises();
-    const verifying = phone.app.session.verifyReceipt(RECEIPT);
+    const verifying = device.app.session.verifyReceipt(RECEIPT);
     await flushPromises();
 
     sendResponses();
     await Promise.all([renewing, verifying]);
 
-    expect(phone.session.account.proExpiresAt).not.toBeNull();
+    expect(device.session.account.proExpiresAt).not.toBeNull();
   });
 });

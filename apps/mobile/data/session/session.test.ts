@@ -3,10 +3,10 @@ import { buildDiary, buildId, buildMeal } from '@/testing/factories';
 import { createFakeApi, EMAIL, PASSWORD } from '@/testing/fakeApi';
 import {
   flushPromises,
-  startOtherPhone,
-  startSignedOutPhone,
-  startSyncedPhone,
-} from '@/testing/testPhone';
+  startOtherDevice,
+  startSignedOutDevice,
+  startSyncedDevice,
+} from '@/testing/testDevice';
 
 function createApiWithUser() {
   const api = createFakeApi();
@@ -19,9 +19,9 @@ describe('sign-in', () => {
     ['invalid_credentials', { isOffline: false }],
     ['unreachable', { isOffline: true }],
   ])('rejects with the code %s', async (code, apiState) => {
-    const phone = await startSignedOutPhone(Object.assign(createApiWithUser(), apiState));
+    const device = await startSignedOutDevice(Object.assign(createApiWithUser(), apiState));
 
-    const signingIn = phone.app.session.signIn({ email: EMAIL, password: 'wrong' });
+    const signingIn = device.app.session.signIn({ email: EMAIL, password: 'wrong' });
 
     await expect(signingIn).rejects.toMatchObject({ name: 'ApiError', code });
   });
@@ -30,10 +30,10 @@ describe('sign-in', () => {
     const api = createApiWithUser();
     api.failRequests('GET /sync');
 
-    const phone = await startOtherPhone(api);
-    await phone.restart();
+    const device = await startOtherDevice(api);
+    await device.restart();
 
-    expect(phone.session).toMatchObject({
+    expect(device.session).toMatchObject({
       status: 'restoring',
       restoreError: { code: 'unreachable' },
     });
@@ -42,182 +42,182 @@ describe('sign-in', () => {
   it('ends restoring after a retry', async () => {
     const api = createApiWithUser();
     const stopFailing = api.failRequests('GET /sync');
-    const phone = await startOtherPhone(api);
+    const device = await startOtherDevice(api);
     stopFailing();
 
-    await phone.app.session.retryRestore();
+    await device.app.session.retryRestore();
 
-    expect(phone.session).toMatchObject({ status: 'signedIn', restoreError: null });
+    expect(device.session).toMatchObject({ status: 'signedIn', restoreError: null });
   });
 
   it("confirms the address with the user's token when a link launches the app", async () => {
-    const { api, phone } = await startSyncedPhone({}, { isEmailConfirmed: false });
-    await phone.app.session.requestLink(EMAIL);
-    await phone.app.stop();
+    const { api, device } = await startSyncedDevice({}, { isEmailConfirmed: false });
+    await device.app.session.requestLink(EMAIL);
+    await device.app.stop();
 
-    await Promise.all([phone.start(), phone.app.session.verifyLink(api.mailedLinks[0].code)]);
+    await Promise.all([device.start(), device.app.session.verifyLink(api.mailedLinks[0].code)]);
 
     expect(api.getRequests('POST /auth/verify')[0].token).toBeDefined();
-    expect(phone.session.account.isEmailConfirmed).toBe(true);
+    expect(device.session.account.isEmailConfirmed).toBe(true);
   });
 });
 
 describe('launch', () => {
   it('opens the stored account offline', async () => {
-    const { phone } = await startSyncedPhone();
-    phone.isOffline = true;
+    const { device } = await startSyncedDevice();
+    device.isOffline = true;
 
-    await phone.restart();
+    await device.restart();
 
-    expect(phone.session).toMatchObject({ status: 'signedIn', account: { email: EMAIL } });
+    expect(device.session).toMatchObject({ status: 'signedIn', account: { email: EMAIL } });
   });
 
   it('ignores a token that outlived a reinstall', async () => {
-    const { phone } = await startSyncedPhone();
-    phone.storage.values.clear();
+    const { device } = await startSyncedDevice();
+    device.storage.values.clear();
 
-    await phone.restart();
+    await device.restart();
 
-    expect(phone.session.status).toBe('signedOut');
+    expect(device.session.status).toBe('signedOut');
   });
 
   it('reports a storage error and recovers on retry', async () => {
-    const { phone } = await startSyncedPhone();
-    jest.spyOn(phone.storage, 'getAllKeys').mockRejectedValueOnce(new Error('I/O error'));
-    await phone.restart();
-    const { restoreError } = phone.session;
+    const { device } = await startSyncedDevice();
+    jest.spyOn(device.storage, 'getAllKeys').mockRejectedValueOnce(new Error('I/O error'));
+    await device.restart();
+    const { restoreError } = device.session;
 
-    await phone.app.session.retryRestore();
+    await device.app.session.retryRestore();
 
     expect(restoreError.message).toBe("Couldn't open your diary on this phone.");
-    expect(phone.session.status).toBe('signedIn');
+    expect(device.session.status).toBe('signedIn');
   });
 
   it('renews the token on foreground', async () => {
-    const { api, phone } = await startSyncedPhone();
+    const { api, device } = await startSyncedDevice();
 
-    await phone.app.syncNow();
+    await device.app.syncNow();
 
-    expect(await phone.tokenStorage.getToken()).toBe([...api.usersByToken.keys()].at(-1));
+    expect(await device.tokenStorage.getToken()).toBe([...api.usersByToken.keys()].at(-1));
     expect(api.getRequests('POST /auth/refresh')).toHaveLength(1);
   });
 });
 
 describe('the end of a session', () => {
   it('by a 401 clears the token and gives the reason', async () => {
-    const { api, phone } = await startSyncedPhone();
+    const { api, device } = await startSyncedDevice();
     api.revokeTokens();
 
-    await phone.reconnect();
+    await device.reconnect();
 
-    expect(phone.session).toMatchObject({ status: 'signedOut', signOutReason: 'sessionExpired' });
-    expect(await phone.tokenStorage.getToken()).toBeNull();
+    expect(device.session).toMatchObject({ status: 'signedOut', signOutReason: 'sessionExpired' });
+    expect(await device.tokenStorage.getToken()).toBeNull();
   });
 
   it('by sign-out revokes the token', async () => {
-    const { api, phone } = await startSyncedPhone();
-    const token = await phone.tokenStorage.getToken();
+    const { api, device } = await startSyncedDevice();
+    const token = await device.tokenStorage.getToken();
 
-    await phone.app.session.signOut();
+    await device.app.session.signOut();
     await flushPromises();
 
     expect(api.usersByToken.has(token)).toBe(false);
   });
 
   it('keeps unsynced entries for the same user', async () => {
-    const { api, phone } = await startSyncedPhone();
+    const { api, device } = await startSyncedDevice();
     const meal = buildMeal();
-    phone.isOffline = true;
-    await phone.saveRecord('meals', meal);
-    await phone.app.session.signOut();
-    phone.isOffline = false;
+    device.isOffline = true;
+    await device.saveRecord('meals', meal);
+    await device.app.session.signOut();
+    device.isOffline = false;
 
-    await phone.signIn();
+    await device.signIn();
 
     expect(api.diary.getRecords('meals')).toEqual([meal]);
   });
 
   it('neither shows nor sends them for another user', async () => {
-    const { api, phone } = await startSyncedPhone();
+    const { api, device } = await startSyncedDevice();
     const otherUser = api.addUser({ account: { id: buildId(), email: 'bo@example.com' } });
     api.revokeTokens();
-    await phone.saveRecord('meals', buildMeal());
+    await device.saveRecord('meals', buildMeal());
 
-    await phone.app.session.signIn({ email: 'bo@example.com', password: PASSWORD });
+    await device.app.session.signIn({ email: 'bo@example.com', password: PASSWORD });
     await flushPromises();
 
-    expect(phone.diary).toEqual(EMPTY_DIARY);
+    expect(device.diary).toEqual(EMPTY_DIARY);
     expect(otherUser.diary.cursor).toBe(0);
   });
 
   it("ignores the previous user's response that arrives after another user's sign-in", async () => {
-    const { api, phone } = await startSyncedPhone();
+    const { api, device } = await startSyncedDevice();
     api.addUser({ account: { id: buildId(), email: 'bo@example.com' } });
     const sendResponses = api.delayResponses('POST /meals');
-    await phone.saveRecord('meals', buildMeal());
-    await phone.app.session.signOut();
-    await phone.signIn('bo@example.com');
+    await device.saveRecord('meals', buildMeal());
+    await device.app.session.signOut();
+    await device.signIn('bo@example.com');
 
     sendResponses();
     await flushPromises();
 
-    expect(phone.diary).toEqual(EMPTY_DIARY);
+    expect(device.diary).toEqual(EMPTY_DIARY);
   });
 
   it('keeps an entry whose write was in progress at sign-out', async () => {
-    const { api, phone } = await startSyncedPhone();
+    const { api, device } = await startSyncedDevice();
     const meal = buildMeal();
-    await Promise.all([phone.saveRecord('meals', meal), phone.app.session.signOut()]);
+    await Promise.all([device.saveRecord('meals', meal), device.app.session.signOut()]);
 
-    await phone.signIn();
+    await device.signIn();
 
     expect(api.diary.getRecords('meals')).toEqual([meal]);
   });
 });
 
 describe('account deletion', () => {
-  function expectWipedPhone(phone) {
-    expect(phone.session).toMatchObject({ status: 'signedOut', signOutReason: 'accountDeleted' });
-    expect([...phone.storage.values.keys(), ...phone.photoFileIds]).toEqual([]);
-    expect(phone.hasExportedDocuments).toBe(false);
+  function expectWipedDevice(device) {
+    expect(device.session).toMatchObject({ status: 'signedOut', signOutReason: 'accountDeleted' });
+    expect([...device.storage.values.keys(), ...device.photoFileIds]).toEqual([]);
+    expect(device.hasExportedDocuments).toBe(false);
   }
 
   it('wipes records, photos and exported documents', async () => {
-    const { phone } = await startSyncedPhone({ meals: [buildMeal()] });
-    await phone.app.photos.addPhoto('file:photo.jpg');
+    const { device } = await startSyncedDevice({ meals: [buildMeal()] });
+    await device.app.photos.addPhoto('file:photo.jpg');
 
-    await phone.app.session.deleteAccount();
+    await device.app.session.deleteAccount();
 
-    expectWipedPhone(phone);
+    expectWipedDevice(device);
   });
 
   it('wipes another phone when it next connects', async () => {
-    const { api, phone } = await startSyncedPhone({ meals: [buildMeal()] });
-    const otherPhone = await startOtherPhone(api);
-    await phone.app.session.deleteAccount();
+    const { api, device } = await startSyncedDevice({ meals: [buildMeal()] });
+    const otherDevice = await startOtherDevice(api);
+    await device.app.session.deleteAccount();
 
-    await otherPhone.reconnect();
+    await otherDevice.reconnect();
 
-    expectWipedPhone(otherPhone);
+    expectWipedDevice(otherDevice);
   });
 
   it('succeeds on retry after a lost response', async () => {
-    const { api, phone } = await startSyncedPhone();
+    const { api, device } = await startSyncedDevice();
     api.loseNextResponse('DELETE /account');
-    await expect(phone.app.session.deleteAccount()).rejects.toMatchObject({ code: 'unreachable' });
+    await expect(device.app.session.deleteAccount()).rejects.toMatchObject({ code: 'unreachable' });
 
-    await phone.app.session.deleteAccount();
+    await device.app.session.deleteAccount();
 
-    expectWipedPhone(phone);
+    expectWipedDevice(device);
   });
 
   it('finishes an interrupted wipe at the next launch', async () => {
-    const { phone } = await startSyncedPhone({ meals: [buildMeal()] });
-    jest.spyOn(phone.storage, 'multiRemove').mockRejectedValueOnce(new Error('Terminated'));
-    await expect(phone.app.session.deleteAccount()).rejects.toThrow('Terminated');
+    const { device } = await startSyncedDevice({ meals: [buildMeal()] });
+    jest.spyOn(device.storage, 'multiRemove').mockRejectedValueOnce(new Error('Terminated'));
+    await expect(device.app.session.deleteAccount()).rejects.toThrow('Terminated');
 
-    await phone.restart();
+    await device.restart();
 
-    expectWipedPhone(phone);
+    expectWipedDevice(device);
   });
 });

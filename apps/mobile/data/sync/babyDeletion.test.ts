@@ -1,39 +1,39 @@
 import { buildBabyDeletionChanges } from '@/domain/babyChanges';
 import { MS_PER_MINUTE } from '@/domain/calendar';
 import { BABY_ID, buildBaby, buildId, buildNursingFeed, buildSymptom } from '@/testing/factories';
-import { startSyncedPhone } from '@/testing/testPhone';
+import { startSyncedDevice } from '@/testing/testDevice';
 
-function deleteBaby(phone) {
-  return phone.applyChanges(...buildBabyDeletionChanges(phone.diary, BABY_ID));
+function deleteBaby(device) {
+  return device.applyChanges(...buildBabyDeletionChanges(device.diary, BABY_ID));
 }
 
 describe("a baby's deletion", () => {
   it('takes one request after time offline', async () => {
     const nursingFeeds = Array.from({ length: 20 }, () => buildNursingFeed());
-    const { api, phone } = await startSyncedPhone({ nursingFeeds });
-    phone.isOffline = true;
-    await deleteBaby(phone);
-    await phone.advanceTime(MS_PER_MINUTE);
+    const { api, device } = await startSyncedDevice({ nursingFeeds });
+    device.isOffline = true;
+    await deleteBaby(device);
+    await device.advanceTime(MS_PER_MINUTE);
 
-    await phone.reconnect();
+    await device.reconnect();
 
     expect(api.getRequests('DELETE')).toHaveLength(1);
-    expect(phone.queue.size).toBe(0);
+    expect(device.queue.size).toBe(0);
   });
 
   it('keeps an entry that was moved to another baby while offline', async () => {
     const twin = buildBaby({ id: buildId() });
     const symptom = buildSymptom();
-    const { api, phone } = await startSyncedPhone({
+    const { api, device } = await startSyncedDevice({
       babies: [buildBaby(), twin],
       symptoms: [symptom],
     });
-    phone.isOffline = true;
-    await phone.saveRecord('symptoms', { ...symptom, babyId: twin.id });
-    await deleteBaby(phone);
-    await phone.expireUndo();
+    device.isOffline = true;
+    await device.saveRecord('symptoms', { ...symptom, babyId: twin.id });
+    await deleteBaby(device);
+    await device.expireUndo();
 
-    await phone.reconnect();
+    await device.reconnect();
 
     expect(api.diary.getRecords('symptoms')).toEqual([{ ...symptom, babyId: twin.id }]);
     expect(api.diary.getRecords('babies')).toEqual([twin]);

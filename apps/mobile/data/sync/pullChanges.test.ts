@@ -1,6 +1,6 @@
 import { buildDiary, buildMeal } from '@/testing/factories';
 import { createFakeApi } from '@/testing/fakeApi';
-import { flushPromises, startOtherPhone, startSyncedPhone } from '@/testing/testPhone';
+import { flushPromises, startOtherDevice, startSyncedDevice } from '@/testing/testDevice';
 
 describe('pull', () => {
   it('restores a diary over several pages', async () => {
@@ -9,105 +9,105 @@ describe('pull', () => {
     api.addUser({ diary });
     api.pageSize = 2;
 
-    const phone = await startOtherPhone(api);
+    const device = await startOtherDevice(api);
 
-    expect(phone.diary).toEqual(diary);
+    expect(device.diary).toEqual(diary);
   });
 
   it('continues from the stored cursor after a restart', async () => {
-    const { api, phone } = await startSyncedPhone();
-    await phone.saveRecord('meals', buildMeal());
+    const { api, device } = await startSyncedDevice();
+    await device.saveRecord('meals', buildMeal());
 
-    await phone.restart();
+    await device.restart();
 
     expect(api.getRequests('GET /sync').at(-1).params.cursor).toBe(api.diary.cursor);
   });
 
   it('repeats a page whose storage write failed', async () => {
-    const { api, phone } = await startSyncedPhone();
-    jest.spyOn(phone.storage, 'multiSet').mockRejectedValueOnce(new Error('Disk full'));
+    const { api, device } = await startSyncedDevice();
+    jest.spyOn(device.storage, 'multiSet').mockRejectedValueOnce(new Error('Disk full'));
     const meal = api.diary.saveRecord('meals', buildMeal());
     await flushPromises();
 
-    await phone.advanceTime(1000);
+    await device.advanceTime(1000);
 
-    expect(phone.diary.meals).toEqual([meal]);
+    expect(device.diary.meals).toEqual([meal]);
   });
 
   it('does not overwrite a pending record', async () => {
     const meal = buildMeal();
-    const { api, phone } = await startSyncedPhone({ meals: [meal] });
+    const { api, device } = await startSyncedDevice({ meals: [meal] });
     api.failRequests('PUT /meals');
-    await phone.saveRecord('meals', { ...meal, name: 'Mine' });
+    await device.saveRecord('meals', { ...meal, name: 'Mine' });
 
     api.diary.saveRecord('meals', { ...meal, name: 'Theirs' });
     await flushPromises();
 
-    expect(phone.diary.meals[0].name).toBe('Mine');
+    expect(device.diary.meals[0].name).toBe('Mine');
   });
 
   it('lets the last write to arrive win on both phones', async () => {
     const meal = buildMeal();
-    const { api, phone } = await startSyncedPhone({ meals: [meal] });
-    const otherPhone = await startOtherPhone(api);
-    phone.isOffline = true;
-    await phone.saveRecord('meals', { ...meal, name: 'Arrives last' });
-    await otherPhone.saveRecord('meals', { ...meal, name: 'Arrives first' });
+    const { api, device } = await startSyncedDevice({ meals: [meal] });
+    const otherDevice = await startOtherDevice(api);
+    device.isOffline = true;
+    await device.saveRecord('meals', { ...meal, name: 'Arrives last' });
+    await otherDevice.saveRecord('meals', { ...meal, name: 'Arrives first' });
 
-    await phone.reconnect();
+    await device.reconnect();
 
-    expect(otherPhone.diary.meals[0].name).toBe('Arrives last');
-    expect(phone.diary).toEqual(otherPhone.diary);
+    expect(otherDevice.diary.meals[0].name).toBe('Arrives last');
+    expect(device.diary).toEqual(otherDevice.diary);
   });
 
   it('removes a record that another phone deleted', async () => {
     const meal = buildMeal();
-    const { api, phone } = await startSyncedPhone({ meals: [meal] });
+    const { api, device } = await startSyncedDevice({ meals: [meal] });
 
     api.diary.deleteRecord('meals', meal.id);
     await flushPromises();
 
-    expect(phone.diary.meals).toEqual([]);
+    expect(device.diary.meals).toEqual([]);
   });
 });
 
 describe('live socket', () => {
   it('has no token in its URL', async () => {
-    const { api } = await startSyncedPhone();
+    const { api } = await startSyncedDevice();
 
     expect([...api.sockets].map(({ url }) => url)).toEqual(['ws://api.test/live']);
   });
 
   it('reconnects after the connection drops', async () => {
-    const { api, phone } = await startSyncedPhone();
+    const { api, device } = await startSyncedDevice();
     [...api.sockets][0].close();
-    await phone.advanceTime(1000);
+    await device.advanceTime(1000);
 
     const meal = api.diary.saveRecord('meals', buildMeal());
     await flushPromises();
 
-    expect(phone.diary.meals).toEqual([meal]);
+    expect(device.diary.meals).toEqual([meal]);
   });
 
   it('is not needed to receive changes on foreground', async () => {
-    const { api, phone } = await startSyncedPhone();
+    const { api, device } = await startSyncedDevice();
     api.WebSocket.prototype.send = () => undefined;
-    await phone.restart();
+    await device.restart();
     const meal = api.diary.saveRecord('meals', buildMeal());
 
-    await phone.app.syncNow();
+    await device.app.syncNow();
 
-    expect(phone.diary.meals).toEqual([meal]);
+    expect(device.diary.meals).toEqual([meal]);
   });
 
   it('closes with every timer when the app stops', async () => {
     const meal = buildMeal();
-    const { api, phone } = await startSyncedPhone({ meals: [meal] });
+    const { api, device } = await startSyncedDevice({ meals: [meal] });
     api.failRequests('GET /sync');
-    await phone.deleteRecord('meals', meal);
+    await device.deleteRecord('meals', meal);
 
-    await phone.app.stop();
+    await device.app.stop();
 
-    expect([api.sockets.size, phone.timers.size]).toEqual([0, 0]);
+    expect([api.sockets.size, device.timers.size]).toEqual([0, 0]);
   });
 });

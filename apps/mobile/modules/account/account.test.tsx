@@ -131,7 +131,7 @@ describe('deletion', () => {
     await pressByRole('button', 'Delete forever');
 
     expect(screen.getByText('Your account was deleted')).toBeOnTheScreen();
-    expect([...app.phone.storage.values.values()].join()).not.toContain('Pasta');
+    expect([...app.device.storage.values.values()].join()).not.toContain('Pasta');
   });
 
   it('keeps the diary when the API is unreachable', async () => {

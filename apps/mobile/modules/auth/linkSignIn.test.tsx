@@ -109,7 +109,7 @@ describe('opening a link while signed in', () => {
     const app = await renderApp({ api: createApiWithLink(), account, route: LINK_ROUTE });
 
     expect(screen.getByText('Email confirmed')).toBeOnTheScreen();
-    expect(app.phone.session.account.isEmailConfirmed).toBe(true);
+    expect(app.device.session.account.isEmailConfirmed).toBe(true);
   });
 
   it('returns to the onboarding step that it interrupted', async () => {
@@ -142,14 +142,14 @@ describe('opening the link of another account', () => {
     const app = await openOtherLink();
 
     expect(screen.getByText(/This link is for bea@example\.com/)).toBeOnTheScreen();
-    expect(app.phone.session.account.email).toBe(EMAIL);
+    expect(app.device.session.account.email).toBe(EMAIL);
   });
 
   it('counts the unsynced entries', async () => {
     const app = await renderApp({ api: createApiWithLink({ email: 'bea@example.com' }) });
     app.api.failRequests('POST /meals');
     app.api.failRequests('PUT /meals');
-    await act(() => app.phone.saveRecord('meals', buildMeal()));
+    await act(() => app.device.saveRecord('meals', buildMeal()));
 
     await act(async () => router.navigate(LINK_ROUTE));
 
@@ -166,7 +166,7 @@ describe('opening the link of another account', () => {
 
   it('revokes the token of the account that it leaves', async () => {
     const app = await openOtherLink();
-    const previousToken = await app.phone.tokenStorage.getToken();
+    const previousToken = await app.device.tokenStorage.getToken();
 
     await pressByRole('button', 'Switch account');
 

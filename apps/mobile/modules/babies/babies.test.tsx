@@ -17,9 +17,9 @@ function typeName(name) {
   fireEvent.changeText(screen.getByLabelText('Baby’s name'), name);
 }
 
-async function saveSymptomWithPhoto({ phone }, babyId) {
-  const photoId = await phone.app.photos.addPhoto('file:photo.jpg');
-  await act(() => phone.saveRecord('symptoms', buildSymptom({ babyId, photoIds: [photoId] })));
+async function saveSymptomWithPhoto({ device }, babyId) {
+  const photoId = await device.app.photos.addPhoto('file:photo.jpg');
+  await act(() => device.saveRecord('symptoms', buildSymptom({ babyId, photoIds: [photoId] })));
   return photoId;
 }
 
@@ -152,7 +152,7 @@ describe('deleting', () => {
     await pressByRole('button', 'Delete');
     await app.expireUndo();
 
-    expect([...app.phone.photoFileIds]).toEqual([twinPhotoId]);
+    expect([...app.device.photoFileIds]).toEqual([twinPhotoId]);
     expect([...app.api.diary.photoIds]).toEqual([twinPhotoId]);
   });
 

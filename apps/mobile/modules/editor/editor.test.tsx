@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fillSymptom } from '@/testing/editorSteps';
 import { buildSymptom } from '@/testing/factories';
 import { pressByRole, renderApp } from '@/testing/renderApp';
-import { flushPromises } from '@/testing/testPhone';
+import { flushPromises } from '@/testing/testDevice';
 
 async function openFilledEditor() {
   const app = await renderApp();
@@ -34,7 +34,7 @@ it('saves one entry on a double tap', async () => {
 
 it('keeps the form when the storage write fails', async () => {
   const app = await openFilledEditor();
-  jest.spyOn(app.phone.storage, 'multiSet').mockRejectedValue(new Error('disk full'));
+  jest.spyOn(app.device.storage, 'multiSet').mockRejectedValue(new Error('disk full'));
 
   await pressByRole('button', 'Save for Nora');
 
@@ -44,7 +44,7 @@ it('keeps the form when the storage write fails', async () => {
 
 it('saves on a second attempt after a failed storage write', async () => {
   const app = await openFilledEditor();
-  jest.spyOn(app.phone.storage, 'multiSet').mockRejectedValueOnce(new Error('disk full'));
+  jest.spyOn(app.device.storage, 'multiSet').mockRejectedValueOnce(new Error('disk full'));
   await pressByRole('button', 'Save for Nora');
 
   await pressByRole('button', 'Save for Nora');

@@ -50,7 +50,7 @@ it('says when the file cannot be created', async () => {
 
 it('reports no failed export when only the badge write fails', async () => {
   const app = await renderExport();
-  jest.spyOn(app.phone.storage, 'multiSet').mockRejectedValue(new Error('disk full'));
+  jest.spyOn(app.device.storage, 'multiSet').mockRejectedValue(new Error('disk full'));
 
   await pressByRole('button', 'Share PDF');
 

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildBaby, buildId, buildOtherFactor } from '@/testing/factories';
 import { fillPicker, pressByRole, renderApp } from '@/testing/renderApp';
 import { buildPastFactor, getPastDate, getPastTime } from '@/testing/signalFactories';
-import { flushPromises } from '@/testing/testPhone';
+import { flushPromises } from '@/testing/testDevice';
 
 const ongoingFactor = buildOtherFactor({ startDate: getPastDate(2), endDate: null });
 

@@ -50,7 +50,7 @@ describe('the favorites row', () => {
 
   it('accepts an immediate retry after a failed write', async () => {
     const app = await renderApp({ records });
-    jest.spyOn(app.phone.storage, 'multiSet').mockRejectedValueOnce(new Error('Disk full'));
+    jest.spyOn(app.device.storage, 'multiSet').mockRejectedValueOnce(new Error('Disk full'));
     await pressByRole('button', 'Log Pasta now');
 
     await pressByRole('button', 'Log Pasta now');

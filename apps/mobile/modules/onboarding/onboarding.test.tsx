@@ -39,7 +39,7 @@ it('saves the baby and the acceptance while offline, then opens Today', async ()
       feedingModePeriods: [{ startDate: '2026-11-20', mode: 'pumping' }],
     },
   ]);
-  expect(app.phone.session.account.disclaimerAcceptedAt).toBe(NOW);
+  expect(app.device.session.account.disclaimerAcceptedAt).toBe(NOW);
   expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
 });
 
@@ -82,7 +82,7 @@ it('saves nothing until the disclaimer is accepted', async () => {
 it('stays on the last step when the storage write fails', async () => {
   const app = await openDisclaimerStep();
   await pressByRole('checkbox', /I understand/);
-  jest.spyOn(app.phone.storage, 'multiSet').mockRejectedValue(new Error('Disk full'));
+  jest.spyOn(app.device.storage, 'multiSet').mockRejectedValue(new Error('Disk full'));
 
   await pressByRole('button', 'Start logging');
 

@@ -5,7 +5,7 @@ import { buildMeal, buildSymptom } from '@/testing/factories';
 import { pressByRole, renderApp, runAndFlush } from '@/testing/renderApp';
 
 function applyChanges(app, changes) {
-  return runAndFlush(() => app.phone.app.diary.applyChanges(changes));
+  return runAndFlush(() => app.device.app.diary.applyChanges(changes));
 }
 
 describe('Settings', () => {
@@ -22,7 +22,7 @@ describe('Settings', () => {
 
     await pressByRole('radio', 'oz');
 
-    expect(app.phone.app.preferences.state.getState().volumeUnit).toBe('oz');
+    expect(app.device.app.preferences.state.getState().volumeUnit).toBe('oz');
   });
 
   it('shows no email notice for a confirmed address', async () => {

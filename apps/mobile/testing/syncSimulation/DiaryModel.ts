@@ -26,14 +26,14 @@ export class DiaryModel {
   /** Each trigger name with the set of names that merges have joined to it. */
   mergedNames = new Map();
 
-  recordChanges(phone, changes, isCertain) {
+  recordChanges(device, changes, isCertain) {
     for (const change of changes) {
       if (change.type === 'delete') this.recordDeletion(change, isCertain);
-      else this.recordSave(phone, change, isCertain);
+      else this.recordSave(device, change, isCertain);
     }
   }
 
-  recordSave(phone, { collection, record }, isCertain) {
+  recordSave(device, { collection, record }, isCertain) {
     if (collection === 'triggers') this.triggerNames.set(record.id, record.name);
     if (!(collection in VERSION_FIELDS)) return;
     if (!this.entries.has(record.id)) {
@@ -43,7 +43,7 @@ export class DiaryModel {
     const { allVersions, latestVersions } = this.entries.get(record.id);
     const version = record[VERSION_FIELDS[collection]];
     allVersions.push(version);
-    latestVersions.set(phone, [...(isCertain ? [] : (latestVersions.get(phone) ?? [])), version]);
+    latestVersions.set(device, [...(isCertain ? [] : (latestVersions.get(device) ?? [])), version]);
   }
 
   recordDeletion(change, isCertain) {
@@ -90,7 +90,7 @@ export class DiaryModel {
 
   assertContent(diary, { collection, firstRecord, allVersions, latestVersions }, record, label) {
     const [firstTagId] = getTagIds(firstRecord);
-    // A merge after a 409 saves tagged meals again by itself, with the version that its phone has.
+    // A merge after a 409 saves tagged meals again by itself, with the version that its device has.
     const expectedVersions = firstTagId ? allVersions : [...latestVersions.values()].flat();
     assert(expectedVersions.includes(record[VERSION_FIELDS[collection]]), `${label} lost an edit`);
     assert.deepEqual(record.photoIds, firstRecord.photoIds, `${label} lost a photo`);

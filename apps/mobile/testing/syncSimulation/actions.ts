@@ -11,7 +11,7 @@ import {
   buildSymptom,
   buildTrigger,
 } from '../factories';
-import { buildDeleteChange } from '../testPhone';
+import { buildDeleteChange } from '../testDevice';
 import { VERSION_FIELDS } from './DiaryModel';
 
 const TRIGGER_NAMES = ['Oats', 'Rice', 'Beef'];
@@ -46,13 +46,13 @@ function saveVersion(collection, record, version) {
   });
 }
 
-/** Each action returns the changes that a user makes on `phone`. `choice` selects its subjects. */
+/** Each action returns the changes that a user makes on `device`. `choice` selects its subjects. */
 export const USER_ACTIONS = {
   addMeal: ({ version }) => [saveVersion('meals', buildMeal({ id: randomUUID() }), version)],
 
-  addTaggedMeal({ phone, choice, version }) {
+  addTaggedMeal({ device, choice, version }) {
     const name = pickItem(TRIGGER_NAMES, choice);
-    const knownTrigger = phone.diary.triggers.find((trigger) => trigger.name === name);
+    const knownTrigger = device.diary.triggers.find((trigger) => trigger.name === name);
     const trigger =
       knownTrigger ?? buildTrigger({ id: randomUUID(), name, createdAt: pickItem(TIMES, version) });
     const meal = buildMeal({ id: randomUUID(), triggerIds: [trigger.id] });
@@ -62,15 +62,15 @@ export const USER_ACTIONS = {
     ];
   },
 
-  async addSymptom({ phone, choice, version }) {
-    const photoIds = choice % 3 === 0 ? [await phone.app.photos.addPhoto('file:photo.jpg')] : [];
-    const babyId = pickItem(phone.diary.babies, choice).id;
+  async addSymptom({ device, choice, version }) {
+    const photoIds = choice % 3 === 0 ? [await device.app.photos.addPhoto('file:photo.jpg')] : [];
+    const babyId = pickItem(device.diary.babies, choice).id;
     return [saveVersion('symptoms', buildSymptom({ id: randomUUID(), babyId, photoIds }), version)];
   },
 
-  addBatchAndBottle({ phone, choice, version }) {
+  addBatchAndBottle({ device, choice, version }) {
     const batch = buildMilkBatch({ id: randomUUID() });
-    const babyId = pickItem(phone.diary.babies, choice).id;
+    const babyId = pickItem(device.diary.babies, choice).id;
     const bottle = buildBottleFeed({ id: randomUUID(), babyId, batchId: batch.id });
     return [
       saveVersion('milkBatches', batch, version),
@@ -78,23 +78,23 @@ export const USER_ACTIONS = {
     ];
   },
 
-  editEntry({ phone, choice, version }) {
-    const entry = pickEntry(phone.diary, choice);
+  editEntry({ device, choice, version }) {
+    const entry = pickEntry(device.diary, choice);
     return entry ? [saveVersion(entry.collection, entry.record, version)] : [];
   },
 
-  deleteEntry({ phone, choice }) {
-    const entry = pickEntry(phone.diary, choice);
+  deleteEntry({ device, choice }) {
+    const entry = pickEntry(device.diary, choice);
     return entry ? [buildDeleteChange(entry.collection, entry.record)] : [];
   },
 
-  mergeTriggers({ phone: { diary }, choice }) {
+  mergeTriggers({ device: { diary }, choice }) {
     if (diary.triggers.length < 2) return [];
     const [source, target] = [choice, choice + 1].map((index) => pickItem(diary.triggers, index));
     return buildTriggerMergeChanges(diary, source.id, target.id);
   },
 
-  deleteTwin({ phone: { diary } }) {
+  deleteTwin({ device: { diary } }) {
     const twin = diary.babies.find(({ name }) => name === 'Twin');
     return twin ? buildBabyDeletionChanges(diary, twin.id) : [];
   },

@@ -10,18 +10,18 @@ import { buildBaby } from '../factories';
 import { PASSWORD } from '../fakeApi';
 import { USER_ACTIONS } from './actions';
 import { DiaryModel } from './DiaryModel';
-import { FaultyPhone } from './FaultyPhone';
+import { FaultyDevice } from './FaultyDevice';
 
 const CONVERGENCE_MAX_ROUND_COUNT = 8;
 
 /** Resolves to false when an injected fault interrupted `operation`. */
-async function tryOperation(phone, operation) {
+async function tryOperation(device, operation) {
   try {
     await operation();
     return true;
   } catch (error) {
-    const isInjected = phone.hasCrashed || error instanceof ApiError;
-    if (isInjected || phone.session.status === 'signedOut') return false;
+    const isInjected = device.hasCrashed || error instanceof ApiError;
+    if (isInjected || device.session.status === 'signedOut') return false;
     throw error;
   }
 }
@@ -31,126 +31,130 @@ class Simulation {
   email = `${randomUUID()}@example.com`;
   version = 0;
 
-  constructor(network, phoneOptions) {
-    this.createPhone = () => new FaultyPhone(network, phoneOptions);
-    this.phones = [this.createPhone(), this.createPhone()];
+  constructor(network, deviceOptions) {
+    this.createDevice = () => new FaultyDevice(network, deviceOptions);
+    this.devices = [this.createDevice(), this.createDevice()];
   }
 
   async setUp() {
-    const [firstPhone, secondPhone] = this.phones;
-    await firstPhone.start();
-    await firstPhone.app.session.signUp({ email: this.email, password: PASSWORD });
+    const [firstDevice, secondDevice] = this.devices;
+    await firstDevice.start();
+    await firstDevice.app.session.signUp({ email: this.email, password: PASSWORD });
     const babies = ['Nora', 'Twin'].map((name, index) =>
       buildBaby({ id: randomUUID(), name, birthDate: `2025-01-0${index + 1}` }),
     );
-    await firstPhone.applyChanges(...babies.map((baby) => buildSaveChange('babies', baby)));
-    await firstPhone.waitUntilIdle();
-    await secondPhone.start();
-    await secondPhone.signIn(this.email);
+    await firstDevice.applyChanges(...babies.map((baby) => buildSaveChange('babies', baby)));
+    await firstDevice.waitUntilIdle();
+    await secondDevice.start();
+    await secondDevice.signIn(this.email);
     await this.waitUntilIdle();
   }
 
   async waitUntilIdle() {
-    do await Promise.all(this.phones.map((phone) => phone.waitUntilIdle()));
-    while (this.phones.some((phone) => phone.activeRequests.size > 0));
+    do await Promise.all(this.devices.map((device) => device.waitUntilIdle()));
+    while (this.devices.some((device) => device.activeRequests.size > 0));
   }
 
   /** Relaunches the app after a crash, and signs in after a 401. */
-  async recoverPhone(phone) {
-    if (phone.hasCrashed) await phone.restart();
-    if (phone.session.status !== 'signedOut') return;
-    await phone.waitUntilIdle();
-    await tryOperation(phone, () => phone.signIn(this.email));
+  async recoverDevice(device) {
+    if (device.hasCrashed) await device.restart();
+    if (device.session.status !== 'signedOut') return;
+    await device.waitUntilIdle();
+    await tryOperation(device, () => device.signIn(this.email));
   }
 
   async runStep(step) {
-    const phone = this.phones[step.phoneIndex];
-    await this.recoverPhone(phone);
-    if (step.type === 'act') await this.runAction(phone, step);
-    if (step.type === 'failRequests') phone.requestFaults.push(...step.faults);
-    if (step.type === 'scheduleCrash') phone.writeCountUntilCrash = step.writeCount;
-    if (step.type === 'restart') await phone.restart();
-    if (step.type === 'advanceTime') await phone.expireUndo();
+    const device = this.devices[step.deviceIndex];
+    await this.recoverDevice(device);
+    if (step.type === 'act') await this.runAction(device, step);
+    if (step.type === 'failRequests') device.requestFaults.push(...step.faults);
+    if (step.type === 'scheduleCrash') device.writeCountUntilCrash = step.writeCount;
+    if (step.type === 'restart') await device.restart();
+    if (step.type === 'advanceTime') await device.expireUndo();
     if (step.type === 'toggleConnection') {
-      phone.isOffline = !phone.isOffline;
-      void phone.app.syncNow();
+      device.isOffline = !device.isOffline;
+      void device.app.syncNow();
     }
     if (step.waitsUntilIdle) await this.waitUntilIdle();
   }
 
-  async runAction(phone, { action, choice, isUndone, waitsUntilIdle }) {
-    if (phone.session.status !== 'signedIn') return;
+  async runAction(device, { action, choice, isUndone, waitsUntilIdle }) {
+    if (device.session.status !== 'signedIn') return;
     this.version += 1;
     let changes = [];
     let applied;
-    const isApplied = await tryOperation(phone, async () => {
-      changes = await USER_ACTIONS[action]({ phone, choice, version: this.version });
-      applied = await phone.applyChanges(...changes);
+    const isApplied = await tryOperation(device, async () => {
+      changes = await USER_ACTIONS[action]({ device, choice, version: this.version });
+      applied = await device.applyChanges(...changes);
     });
     const canUndo = isApplied && ['deleteEntry', 'deleteTwin', 'mergeTriggers'].includes(action);
-    if (!isUndone || !canUndo) return this.model.recordChanges(phone, changes, isApplied);
+    if (!isUndone || !canUndo) return this.model.recordChanges(device, changes, isApplied);
 
     if (waitsUntilIdle) await this.waitUntilIdle();
-    const isReverted = await tryOperation(phone, applied.undo);
+    const isReverted = await tryOperation(device, applied.undo);
     // Undo cancels the deletions. The saves may have been sent, and Undo then saves again.
     const sentChanges = changes.filter(({ type }) => !isReverted || type === 'save');
     const merges = changes.filter(({ mergedIntoId }) => mergedIntoId);
-    this.model.recordChanges(phone, [...sentChanges, ...merges], false);
+    this.model.recordChanges(device, [...sentChanges, ...merges], false);
   }
 
   /** Ends every fault, and discards the edits that lost to a deletion. */
   async converge() {
-    for (const phone of this.phones) {
-      Object.assign(phone, { requestFaults: [], writeCountUntilCrash: Infinity, isOffline: false });
+    for (const device of this.devices) {
+      Object.assign(device, {
+        requestFaults: [],
+        writeCountUntilCrash: Infinity,
+        isOffline: false,
+      });
     }
     for (let roundIndex = 0; roundIndex < CONVERGENCE_MAX_ROUND_COUNT; roundIndex += 1) {
       await this.waitUntilIdle();
-      const isConverged = this.phones.every(
-        (phone) =>
-          phone.session.status === 'signedIn' && !phone.hasCrashed && phone.queue.size === 0,
+      const isConverged = this.devices.every(
+        (device) =>
+          device.session.status === 'signedIn' && !device.hasCrashed && device.queue.size === 0,
       );
-      for (const phone of this.phones) {
-        await this.recoverPhone(phone);
-        if (!isConverged) await phone.advanceTime(MS_PER_MINUTE);
-        await phone.app.syncNow();
-        await this.discardFailures(phone);
+      for (const device of this.devices) {
+        await this.recoverDevice(device);
+        if (!isConverged) await device.advanceTime(MS_PER_MINUTE);
+        await device.app.syncNow();
+        await this.discardFailures(device);
       }
       if (isConverged) return;
     }
     assert.fail(
-      `Queues did not drain: ${JSON.stringify(this.phones.map(({ queue }) => [...queue]))}`,
+      `Queues did not drain: ${JSON.stringify(this.devices.map(({ queue }) => [...queue]))}`,
     );
   }
 
-  async discardFailures(phone) {
-    for (const item of phone.queue.values()) {
+  async discardFailures(device) {
+    for (const item of device.queue.values()) {
       if (!item.failure) continue;
       this.model.assertExpectedFailure(item);
-      await phone.app.diary.discardFailedChange(getRecordId(item.change));
+      await device.app.diary.discardFailedChange(getRecordId(item.change));
     }
   }
 
   async assertConvergence() {
-    const newPhone = this.createPhone();
-    await newPhone.start();
-    await newPhone.signIn(this.email);
-    await newPhone.waitUntilIdle();
-    this.model.assertDiary(newPhone.diary);
-    for (const phone of this.phones) {
-      assert.deepEqual(phone.diary, newPhone.diary);
-      phone.isOffline = true;
-      await phone.restart();
-      assert.deepEqual(phone.diary, newPhone.diary);
+    const newDevice = this.createDevice();
+    await newDevice.start();
+    await newDevice.signIn(this.email);
+    await newDevice.waitUntilIdle();
+    this.model.assertDiary(newDevice.diary);
+    for (const device of this.devices) {
+      assert.deepEqual(device.diary, newDevice.diary);
+      device.isOffline = true;
+      await device.restart();
+      assert.deepEqual(device.diary, newDevice.diary);
     }
   }
 }
 
 /**
- * Runs `steps` on two phones of a new account. Rejects unless both end with the diary that a third
- * phone restores, and that diary holds exactly what the users saved.
+ * Runs `steps` on two devices of a new account. Rejects unless both end with the diary that a third
+ * device restores, and that diary holds exactly what the users saved.
  */
-export async function runSequence(steps, network, phoneOptions) {
-  const simulation = new Simulation(network, phoneOptions);
+export async function runSequence(steps, network, deviceOptions) {
+  const simulation = new Simulation(network, deviceOptions);
   await simulation.setUp();
   for (const step of steps) await simulation.runStep(step);
   await simulation.converge();

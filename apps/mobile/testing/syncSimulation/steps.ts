@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { REQUEST_FAULTS } from './FaultyPhone';
+import { REQUEST_FAULTS } from './FaultyDevice';
 
 const ACTION_WEIGHTS = {
   addMeal: 3,
@@ -16,7 +16,7 @@ const ACTION_WEIGHTS = {
 function defineStep(type, weight, fields = {}) {
   const arbitrary = fc.record({
     type: fc.constant(type),
-    phoneIndex: fc.nat(1),
+    deviceIndex: fc.nat(1),
     waitsUntilIdle: fc.boolean(),
     ...fields,
   });

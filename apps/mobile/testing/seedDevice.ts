@@ -24,7 +24,7 @@ export function createMemoryStorage(values = new Map()) {
 }
 
 /**
- * Writes what a phone stores for the signed-in `account`, apart from the token. With `diary`, the
+ * Writes what a device stores for the signed-in `account`, apart from the token. With `diary`, the
  * first pull has ended at `cursor`; without it, the app restores the diary at launch.
  */
 export async function seedStorage({ storage, account, diary, cursor = 0, preferences }) {
@@ -48,7 +48,7 @@ export async function seedStorage({ storage, account, diary, cursor = 0, prefere
  * Makes the app start signed in, with `diary` synced to the fake `api`. `diary` is the argument of
  * `buildDiary`, and `account` that of `buildAccount`. Resolves to the fake server's user.
  */
-export async function seedSignedInPhone({ api, storage, tokenStorage, ...seed }) {
+export async function seedSignedInDevice({ api, storage, tokenStorage, ...seed }) {
   const diary = buildDiary(seed.diary);
   const user = api.addUser({ account: seed.account, diary });
   const { account, token } = api.createSession(user);

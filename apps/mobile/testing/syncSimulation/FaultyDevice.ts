@@ -1,5 +1,5 @@
 import { createNetworkError, createResponseError } from '../fakeApi';
-import { flushPromises, TestPhone } from '../testPhone';
+import { flushPromises, TestDevice } from '../testDevice';
 
 class SimulatedCrash extends Error {}
 
@@ -23,8 +23,8 @@ const FAULT_HANDLERS = {
 
 export const REQUEST_FAULTS = Object.keys(FAULT_HANDLERS);
 
-/** A phone whose requests can fail, and whose process can end between any two storage writes. */
-export class FaultyPhone extends TestPhone {
+/** A device whose requests can fail, and whose process can end between any two storage writes. */
+export class FaultyDevice extends TestDevice {
   /** The faults of the next requests, in order. */
   requestFaults = [];
   writeCountUntilCrash = Infinity;

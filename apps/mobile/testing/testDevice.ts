@@ -5,7 +5,7 @@ import { buildSaveChange } from '@/domain/changes';
 
 import { NOW } from './factories';
 import { createFakeApi, EMAIL, PASSWORD } from './fakeApi';
-import { createMemoryStorage, seedSignedInPhone } from './seedPhone';
+import { createMemoryStorage, seedSignedInDevice } from './seedDevice';
 
 export function buildDeleteChange(collection, { id }) {
   return { type: 'delete', collection, id };
@@ -26,13 +26,13 @@ function createTokenStorage() {
 }
 
 /**
- * One phone's real data layer in plain Node, on in-memory storage and virtual time. `network` is a
+ * One device's real data layer in plain Node, on in-memory storage and virtual time. `network` is a
  * fake API, or any object with its `adapter` and `WebSocket`.
  */
-export class TestPhone {
+export class TestDevice {
   storage = createMemoryStorage();
   tokenStorage = createTokenStorage();
-  /** The ids of the photo files on this phone. */
+  /** The ids of the photo files on this device. */
   photoFileIds = new Set();
   hasExportedDocuments = true;
   isOffline = false;
@@ -153,26 +153,26 @@ export class TestPhone {
 
 const OFFLINE_API = Object.assign(createFakeApi(), { isOffline: true });
 
-export async function startSignedOutPhone(api) {
-  const phone = new TestPhone(api);
-  await phone.start();
-  return phone;
+export async function startSignedOutDevice(api) {
+  const device = new TestDevice(api);
+  await device.start();
+  return device;
 }
 
-/** A new phone that signs in to the account of `EMAIL`. */
-export async function startOtherPhone(api) {
-  const phone = await startSignedOutPhone(api);
-  await phone.signIn();
-  return phone;
+/** A new device that signs in to the account of `EMAIL`. */
+export async function startOtherDevice(api) {
+  const device = await startSignedOutDevice(api);
+  await device.signIn();
+  return device;
 }
 
-/** A fake API and a signed-in phone, both holding `buildDiary(diary)`. */
-export async function startSyncedPhone(diary = {}, account = {}) {
+/** A fake API and a signed-in device, both holding `buildDiary(diary)`. */
+export async function startSyncedDevice(diary = {}, account = {}) {
   const api = createFakeApi();
-  const phone = new TestPhone(api);
-  const { storage, tokenStorage } = phone;
-  await seedSignedInPhone({ api, storage, tokenStorage, diary, account });
-  await phone.start();
+  const device = new TestDevice(api);
+  const { storage, tokenStorage } = device;
+  await seedSignedInDevice({ api, storage, tokenStorage, diary, account });
+  await device.start();
   api.requests.length = 0;
-  return { api, phone };
+  return { api, device };
 }
