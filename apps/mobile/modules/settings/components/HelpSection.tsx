@@ -1,4 +1,3 @@
-import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
@@ -22,12 +21,6 @@ export function HelpSection({ onLockedSupportPress }: HelpSectionProps): ReactNo
           title="Priority support"
           path="/support"
           onLockedPress={onLockedSupportPress}
-        />
-        <SettingsRow
-          glyph={ChartNoAxesColumn}
-          tone="blue"
-          title="How signals work"
-          path="/method"
         />
         <SettingsRow
           glyph={Stethoscope}
