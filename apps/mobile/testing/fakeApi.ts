@@ -1,4 +1,4 @@
-import axios, { AxiosError } from 'axios';
+import { AxiosError } from 'axios';
 
 import { buildSaveChanges } from '@/data/store/records';
 import { MS_PER_DAY } from '@/domain/calendar';
@@ -155,10 +155,4 @@ class FakeApi {
 
 export function createFakeApi() {
   return new FakeApi();
-}
-
-/** Routes the requests and sockets of an app that is rendered afterwards to `api`. */
-export function installFakeApi(api) {
-  axios.defaults.adapter = api.adapter;
-  globalThis.WebSocket = api.WebSocket;
 }

@@ -11,7 +11,7 @@ export class FakeRefusal extends Error {
   }
 }
 
-export function cloneJson(value) {
+function cloneJson(value) {
   return JSON.parse(JSON.stringify(value));
 }
 

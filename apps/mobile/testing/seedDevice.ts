@@ -27,7 +27,7 @@ export function createMemoryStorage(values = new Map()) {
  * Writes what a device stores for the signed-in `account`, apart from the token. With `diary`, the
  * first pull has ended at `cursor`; without it, the app restores the diary at launch.
  */
-export async function seedStorage({ storage, account, diary, cursor = 0, preferences }) {
+async function seedStorage({ storage, account, diary, cursor = 0, preferences }) {
   const deviceStorage = openDeviceStorage(storage);
   const userStorage = openUserStorage(storage, account.id);
   await deviceStorage.writeValue(CURRENT_USER_ID_KEY, account.id);

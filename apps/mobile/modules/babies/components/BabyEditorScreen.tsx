@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import type { Change } from '@/domain/changes';
 import { EditorScreen } from '@/modules/editor';
-import { TextField } from '@/shared/forms/TextField';
+import { BabyNameField } from '@/shared/forms/BabyNameField';
 
 import { useBabyEditor } from '../hooks/useBabyEditor';
 import { BirthDateField } from './BirthDateField';
@@ -31,14 +31,7 @@ export function BabyEditorScreen(): ReactNode {
         saveLabel="Save baby"
         onDelete={requestDelete}
       >
-        <TextField
-          control={control}
-          name="name"
-          label="Baby’s name"
-          autoCapitalize="words"
-          autoComplete="off"
-          autoCorrect={false}
-        />
+        <BabyNameField control={control} name="name" />
         <BirthDateField control={control} />
         <FeedingModeField control={control} baby={baby} />
       </EditorScreen>

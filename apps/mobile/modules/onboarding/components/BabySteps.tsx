@@ -6,10 +6,10 @@ import { MascotDisc, type MascotPose } from '@/shared/components/Mascot';
 import { PageHeading } from '@/shared/components/PageHeading';
 import { Section } from '@/shared/components/Section';
 import { formatDateWithYear } from '@/shared/format/dates';
+import { BabyNameField } from '@/shared/forms/BabyNameField';
 import { DateInput } from '@/shared/forms/DateInput';
 import { FeedingModeCards } from '@/shared/forms/FeedingModeCards';
 import { FieldError } from '@/shared/forms/FieldError';
-import { TextField } from '@/shared/forms/TextField';
 
 import type { OnboardingControl } from '../hooks/useOnboarding';
 
@@ -45,13 +45,9 @@ export function NameStep({ control, onSubmit }: NameStepProps): ReactNode {
         title="What’s your baby’s name?"
         message="A nickname is fine. Twins? You can add another baby in Settings."
       />
-      <TextField
+      <BabyNameField
         control={control}
         name="name"
-        label="Baby’s name"
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
         returnKeyType="next"
         onSubmitEditing={onSubmit}
       />
