@@ -13,7 +13,7 @@ import { findDataRanges } from './dataRanges';
 
 export const SEVERITY_CHART_HEIGHT_PX = 152;
 const PLOT_HEIGHT_PX = 120;
-const Y_AXIS_WIDTH_PX = 18;
+const Y_AXIS_WIDTH_PX = 26;
 const PLOT_INSET_PX = 18;
 const WEEKS_PER_LABEL = 4;
 
