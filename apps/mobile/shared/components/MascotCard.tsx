@@ -17,9 +17,7 @@ export function MascotCard({ pose, title, message }: MascotCardProps): ReactNode
     <Card variant="filled" className="flex-row items-center gap-4">
       <MascotDisc pose={pose} size={76} />
       <View className="flex-1 gap-0.5">
-        <AppText role="heading" variant="section">
-          {title}
-        </AppText>
+        <AppText variant="section">{title}</AppText>
         <AppText variant="secondary">{message}</AppText>
       </View>
     </Card>
