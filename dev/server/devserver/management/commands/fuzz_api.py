@@ -1,7 +1,6 @@
 import os
 import subprocess
 import sys
-from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import Any
 
@@ -62,7 +61,10 @@ class Command(BaseCommand):
 
 def build_arguments(url: str, token: str) -> list[str]:
     return [
-        str(Path(sys.executable).with_name("schemathesis")),
+        # `poetry -C` gives console scripts a relative shebang, which fails in another directory.
+        sys.executable,
+        "-m",
+        "schemathesis.cli",
         "run",
         str(SERVER_DIRECTORY / "openapi.yaml"),
         f"--url={url}",
